@@ -1,0 +1,71 @@
+import cors from "@fastify/cors";
+import helmet from "@fastify/helmet";
+import { fastify, type FastifyServerOptions } from "fastify";
+import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
+
+import { authRoutes } from "./auth/auth.routes";
+import { guardRoutes } from "./auth/guard";
+import { branchRoutes } from "./branches/branch.routes";
+import { complaintRoutes } from "./complaints/complaint.routes";
+import type { Services } from "./platform/context";
+import { replyWithError } from "./platform/error-handler";
+import { notFound } from "./platform/errors";
+import { healthRoutes } from "./platform/health.routes";
+import type { Routes, Server } from "./platform/routes";
+import { webAppRoutes } from "./platform/web-app.routes";
+import { userRoutes } from "./users/user.routes";
+
+const AREAS: Routes[] = [
+	authRoutes,
+	branchRoutes,
+	complaintRoutes,
+	healthRoutes,
+	userRoutes,
+];
+
+interface ServerOptions {
+	logger: FastifyServerOptions["logger"];
+	/** The folder of the built web app, where this server is the one to serve it. */
+	webAppRoot?: string;
+}
+
+export const buildServer = (services: Services, { logger, webAppRoot }: ServerOptions): Server => {
+	const { settings, clock } = services;
+	const server: Server = fastify({
+		logger,
+		// Addresses carry socket tokens, customer links and searched names.
+		disableRequestLogging: true,
+		bodyLimit: 100_000,
+		trustProxy: settings.trustedProxies,
+		frameworkErrors: replyWithError,
+	});
+	server.setValidatorCompiler(validatorCompiler);
+	server.setSerializerCompiler(serializerCompiler);
+	server.setErrorHandler(replyWithError);
+	server.setNotFoundHandler(() => {
+		throw notFound("Address");
+	});
+
+	void server.register(cors, {
+		origin: settings.allowedOrigins,
+		methods: ["GET", "POST", "PUT", "PATCH", "DELETE"],
+		exposedHeaders: ["Date", "Content-Disposition"],
+		maxAge: 3600,
+	});
+	void server.register(helmet, {
+		contentSecurityPolicy: {
+			directives: { imgSrc: ["'self'", "data:", "blob:"], upgradeInsecureRequests: null },
+		},
+	});
+	server.addHook("onRequest", (_request, reply, done) => {
+		// The app sets its clock by the date, so that a wrong phone clock changes no age or "today".
+		void reply.headers({ date: clock.now().toUTCString(), "cache-control": "no-store" });
+		done();
+	});
+	guardRoutes(server, services);
+
+	for (const routes of webAppRoot ? [...AREAS, webAppRoutes(webAppRoot)] : AREAS) {
+		void server.register(async (scope: Server) => routes(scope, services));
+	}
+	return server;
+};

@@ -1,0 +1,36 @@
+import type { PasswordChange, User } from "@branchwell/contract";
+
+import { announce } from "../platform/announce";
+import { type Context, inTransaction } from "../platform/context";
+import { invalidField, type Refusal } from "../platform/errors";
+import { getUser } from "../users/user-queries";
+import { guessIsRight } from "./guesses";
+import { hashPassword } from "./passwords";
+import { endSessionsOf } from "./sessions";
+
+const wrongCurrent = (): Refusal => invalidField("currentPassword", "This is not your current password", "wrong_current");
+
+export const changePassword = async (context: Context, change: PasswordChange, source: string): Promise<User> => {
+	const { actor } = context;
+	const current = await context.db
+		.selectFrom("users")
+		.select("passwordHash")
+		.where("id", "=", actor.id)
+		.executeTakeFirstOrThrow();
+	const guess = { email: actor.email, source, password: change.currentPassword };
+	if (!(await guessIsRight(context, guess, current.passwordHash))) throw wrongCurrent();
+
+	const passwordHash = await hashPassword(change.newPassword);
+	return inTransaction(context, async (transaction) => {
+		await transaction.db
+			.updateTable("users")
+			.set({ passwordHash, passwordExpiresAt: null })
+			.where("id", "=", actor.id)
+			.where("passwordHash", "=", current.passwordHash)
+			.returning("id")
+			.executeTakeFirstOrThrow(wrongCurrent);
+		await endSessionsOf(transaction, actor.id, actor.sessionId);
+		await announce(transaction.db, { kind: "data", branchId: null, change: { topics: ["users"] } });
+		return getUser(transaction, actor.id);
+	});
+};

@@ -1,0 +1,37 @@
+export const chat = String.raw`
+create table threads (
+	id uuid primary key default gen_random_uuid(),
+	type text not null check (type in ('branch', 'support')),
+	branch_id uuid not null references branches,
+	complaint_id uuid unique references complaints,
+	status text not null default 'open' check (status in ('open', 'resolved')),
+	last_seq integer not null default 0,
+	-- Until there is a message, when the thread was made.
+	last_message_at timestamptz(3) not null,
+	constraint support_has_a_complaint check ((type = 'support') = (complaint_id is not null)),
+	constraint only_support_is_resolved check (type = 'support' or status = 'open')
+);
+create unique index threads_one_per_branch on threads (branch_id) where type = 'branch';
+
+create table messages (
+	id uuid not null default gen_random_uuid(),
+	thread_id uuid not null references threads,
+	seq integer not null,
+	-- Null when the customer wrote.
+	sender_user_id uuid references users,
+	sender_name text not null,
+	body text not null check (length(body) between 1 and 2000),
+	client_id uuid not null,
+	sent_at timestamptz(3) not null,
+	primary key (thread_id, seq),
+	constraint messages_sent_once unique (thread_id, client_id)
+);
+
+create table thread_reads (
+	user_id uuid not null references users,
+	thread_id uuid not null references threads,
+	last_read_seq integer not null,
+	last_read_at timestamptz(3) not null,
+	primary key (user_id, thread_id)
+);
+`;

@@ -1,0 +1,26 @@
+import type { Generated } from "kysely";
+
+import type { Instant } from "./columns";
+
+export interface ChatTables {
+	threads: {
+		id: Generated<string>;
+		type: "branch" | "support";
+		branchId: string;
+		complaintId: string | null;
+		status: Generated<"open" | "resolved">;
+		lastSeq: Generated<number>;
+		lastMessageAt: Instant;
+	};
+	messages: {
+		id: Generated<string>;
+		threadId: string;
+		seq: number;
+		senderUserId: string | null;
+		senderName: string;
+		body: string;
+		clientId: string;
+		sentAt: Instant;
+	};
+	threadReads: { userId: string; threadId: string; lastReadSeq: number; lastReadAt: Instant };
+}

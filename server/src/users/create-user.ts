@@ -1,0 +1,29 @@
+import type { NewUser, User } from "@branchwell/contract";
+
+import { holdActiveBranch } from "../branches/branch-holds";
+import { joinThreads } from "../chat/membership";
+import { announce } from "../platform/announce";
+import { type Context, inTransaction } from "../platform/context";
+import { alreadyTaken } from "../platform/errors";
+import { sendTemporaryPassword } from "./invitations";
+import { getUser } from "./user-queries";
+
+export const createUser = async (context: Context, input: NewUser): Promise<User> => {
+	const branchId = input.role === "staff" ? (input.branchId ?? null) : null;
+	const user = await inTransaction(context, async (transaction) => {
+		const { db, clock } = transaction;
+		if (branchId) await holdActiveBranch(db, branchId);
+		const created = await db
+			.insertInto("users")
+			.values({ ...input, branchId, createdAt: clock.now() })
+			.onConflict((existing) => existing.column("email").doNothing())
+			.returning(["id", "name", "email", "role", "branchId"])
+			.executeTakeFirstOrThrow(() => alreadyTaken("email", "Another user has this email address"));
+		await joinThreads(transaction, created);
+		await announce(db, { kind: "data", branchId, change: { topics: ["users"] } });
+		return created;
+	});
+	// Outside the transaction: a slow relay must hold no lock, and a failed one must leave the user.
+	await sendTemporaryPassword(context, user);
+	return getUser(context, user.id);
+};

@@ -1,0 +1,50 @@
+import type { User } from "@branchwell/contract";
+import { addHours } from "date-fns";
+
+import { hashPassword, temporaryPassword } from "../auth/passwords";
+import { endSessionsOf } from "../auth/sessions";
+import { announce } from "../platform/announce";
+import { type Context, inTransaction } from "../platform/context";
+import type { Mail } from "../platform/mail";
+import type { Settings } from "../platform/settings";
+
+const VALID_HOURS = 72;
+
+type Invitee = Pick<User, "id" | "name" | "email">;
+
+const invitationMail = ({ company, webAppUrl }: Settings, user: Invitee, password: string): Mail => ({
+	to: user.email,
+	subject: `Your Branchwell account at ${company.name}`,
+	text: [
+		`Hello ${user.name.replace(/\s+/g, " ")},`,
+		"",
+		`Sign in to ${company.name} in the Branchwell app, or at ${webAppUrl}`,
+		"",
+		`Email: ${user.email}`,
+		`Temporary password: ${password}`,
+		"",
+		`It works for ${VALID_HOURS} hours. You will be asked to choose a password of your own.`,
+	].join("\n"),
+});
+
+/** Mails a temporary password, and says whether the relay took it. If it did not, nothing changes. */
+export const sendTemporaryPassword = async (context: Context, user: Invitee): Promise<boolean> => {
+	const password = temporaryPassword();
+	const passwordHash = await hashPassword(password);
+	try {
+		await context.mailer.send(invitationMail(context.settings, user, password));
+	} catch (error) {
+		context.log.warn({ userId: user.id }, `Invitation not sent: ${String(error)}`);
+		return false;
+	}
+	await inTransaction(context, async (transaction) => {
+		await transaction.db
+			.updateTable("users")
+			.set({ passwordHash, passwordExpiresAt: addHours(context.clock.now(), VALID_HOURS) })
+			.where("id", "=", user.id)
+			.execute();
+		await endSessionsOf(transaction, user.id);
+		await announce(transaction.db, { kind: "data", branchId: null, change: { topics: ["users"] } });
+	});
+	return true;
+};
