@@ -19,6 +19,8 @@ export const branchSchema = z.object({
 	managerName: z.string().nullable(),
 	revenueSharePercent: decimalSchema,
 	status: branchStatusSchema,
+	openComplaints: z.number(),
+	revenueThisMonth: decimalSchema,
 	createdAt: instantSchema,
 	updatedAt: instantSchema,
 });
@@ -38,6 +40,24 @@ export const newBranchSchema = z.object({
 	revenueSharePercent: typedPercentSchema,
 });
 export type NewBranch = z.infer<typeof newBranchSchema>;
+
+export const shareMonthSchema = z
+	.string()
+	.regex(/^(19[7-9]\d|2\d{3})-(0[1-9]|1[0-2])$/, "Use a month, as in 2027-01");
+
+export const branchEditSchema = z
+	.strictObject({
+		...newBranchSchema.shape,
+		status: branchStatusSchema,
+		/** The first month of the percent sent with it. This month, unless an earlier one is given. */
+		shareFromMonth: shareMonthSchema,
+	})
+	.partial()
+	.refine((edit) => !edit.shareFromMonth || edit.revenueSharePercent, {
+		path: ["revenueSharePercent"],
+		message: "Enter the share that applies from that month",
+	});
+export type BranchEdit = z.infer<typeof branchEditSchema>;
 
 export const branchQuerySchema = pageQuerySchema.extend({
 	q: searchSchema,

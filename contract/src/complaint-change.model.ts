@@ -3,12 +3,11 @@ import * as z from "zod";
 import { categorySchema, paymentMethodSchema } from "./complaint.model";
 import { typedAmountSchema } from "./money.model";
 import { phoneSchema } from "./phone.model";
-import { chosenId, LIMITS, optionalNoteSchema, requiredText } from "./text.model";
+import { chosenId, LIMITS, optionalNoteSchema, reasonSchema, requiredText } from "./text.model";
 
 const version = z.int32().min(0).optional();
 const assigneeUserId = chosenId("Choose who does the job");
 const branchId = chosenId("Choose a branch");
-const reason = requiredText(LIMITS.text, "Enter a reason");
 
 const paymentSchema = z.object({
 	chargedAmount: typedAmountSchema,
@@ -36,7 +35,7 @@ export const complaintEditSchema = z.strictObject({ ...customerDetailsSchema.par
 export type ComplaintEdit = z.infer<typeof complaintEditSchema>;
 
 export const completionSchema = paymentSchema.extend({ note: optionalNoteSchema });
-export const cancellationSchema = z.object({ reason, note: optionalNoteSchema });
+export const cancellationSchema = z.object({ reason: reasonSchema, note: optionalNoteSchema });
 
 export const transitionSchema = z.discriminatedUnion(
 	"status",
@@ -63,7 +62,7 @@ export const reassignmentSchema = z
 	});
 export type Reassignment = z.infer<typeof reassignmentSchema>;
 
-export const paymentCorrectionSchema = paymentSchema.partial().extend({ reason, version });
+export const paymentCorrectionSchema = paymentSchema.partial().extend({ reason: reasonSchema, version });
 export type PaymentCorrection = z.infer<typeof paymentCorrectionSchema>;
 
 export const newNoteSchema = z.object({ body: requiredText(LIMITS.text, "Write the note") });

@@ -37,6 +37,7 @@ const describeReassignment = ({ assigneeName, branchName }: ComplaintEvent["chan
 export const describeEvent = (event: Pick<ComplaintEvent, "kind" | "toStatus" | "changes">): string => {
 	if (event.kind === "edited") return "Details edited";
 	if (event.kind === "corrected") return "Payment corrected";
-	if (event.kind === "reassigned" || event.toStatus === "assigned") return describeReassignment(event.changes);
+	if (event.kind === "reassigned" || event.toStatus === "assigned")
+		return describeReassignment(event.changes);
 	return event.toStatus === "in_progress" ? "Work started" : STATUS_LABELS[event.toStatus];
 };

@@ -56,12 +56,16 @@ const typedDecimal = (rules: DecimalRules): z.ZodType<string, string | number> =
 		return reading.cents > toCents(rules.max) ? refuse(rules.tooLarge) : fromCents(reading.cents);
 	});
 
-export const typedAmountSchema = typedDecimal({
-	max: "9999999999.99",
-	missing: "Enter the amount",
-	negative: "The amount must be at least 0",
-	tooLarge: "The amount can have at most ten digits before the decimals",
-});
+const typedAmount = (wholeDigits: number): z.ZodType<string, string | number> =>
+	typedDecimal({
+		max: `${"9".repeat(wholeDigits)}.99`,
+		missing: "Enter the amount",
+		negative: "The amount must be at least 0",
+		tooLarge: `The amount can have at most ${wholeDigits} digits before the decimals`,
+	});
+
+export const typedAmountSchema = typedAmount(10);
+export const typedTotalSchema = typedAmount(14);
 
 const PERCENT_RANGE = "The share must be between 0 and 100";
 

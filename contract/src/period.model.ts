@@ -6,7 +6,7 @@ export const companyDateSchema = z.iso
 	.date("Use a real date, as in 2027-01-31")
 	.refine((date) => date >= "1970" && date < "3000", "Use a year from 1970 to 2999");
 
-export const PERIOD_NAMES = ["7d", "30d", "90d", "this_month", "last_month"] as const;
+export const PERIOD_NAMES = ["today", "7d", "30d", "90d", "this_month", "last_month"] as const;
 export type PeriodName = (typeof PERIOD_NAMES)[number];
 
 /** A named period, or two company dates with both included. Add fields with `safeExtend`. */

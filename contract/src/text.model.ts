@@ -6,6 +6,9 @@ export const LIMITS = {
 	text: 2000,
 	password: 128,
 	page: 100,
+	settlementEntries: 1000,
+	slideTitle: 60,
+	slideBody: 300,
 } as const;
 
 // PostgreSQL cannot store NUL, and would silently replace half of a surrogate pair.
@@ -19,12 +22,13 @@ export const text = (max: number, missing = "Enter text"): z.ZodString =>
 		.max(max, `Use at most ${max.toLocaleString("en")} characters`)
 		.refine((value) => !UNSTORABLE.test(value), "Contains a character that cannot be stored");
 
-export const requiredText = (max: number, missing: string): z.ZodString =>
-	text(max, missing).min(1, missing);
+export const requiredText = (max: number, missing: string): z.ZodString => text(max, missing).min(1, missing);
 
 export const optionalNoteSchema = text(LIMITS.text)
 	.transform((note) => note || null)
 	.nullish();
+
+export const reasonSchema = requiredText(LIMITS.text, "Enter a reason");
 
 export const searchSchema = text(LIMITS.name).optional();
 

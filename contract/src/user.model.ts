@@ -1,5 +1,7 @@
 import * as z from "zod";
 
+import { COMPLAINT_STATUSES } from "./complaint-rules";
+import { decimalSchema } from "./money.model";
 import { pageQuerySchema } from "./page.model";
 import { instantSchema } from "./period.model";
 import { optionalPhoneSchema } from "./phone.model";
@@ -42,6 +44,17 @@ export const newUserSchema = userFieldsSchema.refine(({ role, branchId }) => rol
 	message: "Choose a branch",
 });
 export type NewUser = z.infer<typeof newUserSchema>;
+
+export const userEditSchema = z.strictObject({ ...userFieldsSchema.shape, active: z.boolean() }).partial();
+export type UserEdit = z.infer<typeof userEditSchema>;
+
+export const userProfileSchema = userSchema.extend({
+	/** The complaints assigned to this user, by status. */
+	counts: z.record(z.enum(COMPLAINT_STATUSES), z.number()),
+	openComplaints: z.number(),
+	pendingCash: decimalSchema,
+});
+export type UserProfile = z.infer<typeof userProfileSchema>;
 
 export const userQuerySchema = pageQuerySchema.extend({
 	role: roleSchema.optional(),

@@ -1,11 +1,22 @@
 import cors from "@fastify/cors";
 import helmet from "@fastify/helmet";
-import { fastify, type FastifyServerOptions } from "fastify";
+import websocket from "@fastify/websocket";
+import { fastify, type FastifyServerOptions, LogController } from "fastify";
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 
 import { authRoutes } from "./auth/auth.routes";
 import { guardRoutes } from "./auth/guard";
 import { branchRoutes } from "./branches/branch.routes";
+import { cashRoutes } from "./cash/cash.routes";
+import { socketRoutes } from "./chat/socket.routes";
+import { threadRoutes } from "./chat/thread.routes";
+import { customerLinkRoutes } from "./customer/customer-link.routes";
+import { customerPageRoutes } from "./customer/customer-page.routes";
+import { dashboardRoutes } from "./dashboard/dashboard.routes";
+import { slideRoutes } from "./onboarding/slide.routes";
+import { uploadRoutes } from "./onboarding/upload.routes";
+import { keepHouse } from "./platform/housekeeping";
+import { revenueRoutes } from "./revenue/revenue.routes";
 import { complaintRoutes } from "./complaints/complaint.routes";
 import type { Services } from "./platform/context";
 import { replyWithError } from "./platform/error-handler";
@@ -18,8 +29,17 @@ import { userRoutes } from "./users/user.routes";
 const AREAS: Routes[] = [
 	authRoutes,
 	branchRoutes,
+	cashRoutes,
 	complaintRoutes,
+	customerLinkRoutes,
+	customerPageRoutes,
+	dashboardRoutes,
 	healthRoutes,
+	revenueRoutes,
+	slideRoutes,
+	socketRoutes,
+	threadRoutes,
+	uploadRoutes,
 	userRoutes,
 ];
 
@@ -34,7 +54,7 @@ export const buildServer = (services: Services, { logger, webAppRoot }: ServerOp
 	const server: Server = fastify({
 		logger,
 		// Addresses carry socket tokens, customer links and searched names.
-		disableRequestLogging: true,
+		logController: new LogController({ disableRequestLogging: true }),
 		bodyLimit: 100_000,
 		trustProxy: settings.trustedProxies,
 		frameworkErrors: replyWithError,
@@ -62,7 +82,9 @@ export const buildServer = (services: Services, { logger, webAppRoot }: ServerOp
 		void reply.headers({ date: clock.now().toUTCString(), "cache-control": "no-store" });
 		done();
 	});
+	void server.register(websocket, { options: { maxPayload: 32_000 } });
 	guardRoutes(server, services);
+	keepHouse(server, services);
 
 	for (const routes of webAppRoot ? [...AREAS, webAppRoutes(webAppRoot)] : AREAS) {
 		void server.register(async (scope: Server) => routes(scope, services));

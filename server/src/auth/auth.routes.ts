@@ -36,7 +36,10 @@ export const authRoutes: Routes = (server, services) => {
 
 	server.post(
 		"/auth/logout",
-		{ config: { access: "public" }, schema: { summary: "End the sign-in of the bearer token, even an expired one" } },
+		{
+			config: { access: "public" },
+			schema: { summary: "End the sign-in of the bearer token, even an expired one" },
+		},
 		async (request, reply) => {
 			await endSession(services.db, bearerToken(request));
 			return reply.status(204).send();

@@ -1,6 +1,6 @@
 import type { PasswordChange, User } from "@branchwell/contract";
 
-import { announce } from "../platform/announce";
+import { announceChange } from "../platform/announce";
 import { type Context, inTransaction } from "../platform/context";
 import { invalidField, type Refusal } from "../platform/errors";
 import { getUser } from "../users/user-queries";
@@ -8,9 +8,14 @@ import { guessIsRight } from "./guesses";
 import { hashPassword } from "./passwords";
 import { endSessionsOf } from "./sessions";
 
-const wrongCurrent = (): Refusal => invalidField("currentPassword", "This is not your current password", "wrong_current");
+const wrongCurrent = (): Refusal =>
+	invalidField("currentPassword", "This is not your current password", "wrong_current");
 
-export const changePassword = async (context: Context, change: PasswordChange, source: string): Promise<User> => {
+export const changePassword = async (
+	context: Context,
+	change: PasswordChange,
+	source: string,
+): Promise<User> => {
 	const { actor } = context;
 	const current = await context.db
 		.selectFrom("users")
@@ -30,7 +35,7 @@ export const changePassword = async (context: Context, change: PasswordChange, s
 			.returning("id")
 			.executeTakeFirstOrThrow(wrongCurrent);
 		await endSessionsOf(transaction, actor.id, actor.sessionId);
-		await announce(transaction.db, { kind: "data", branchId: null, change: { topics: ["users"] } });
+		await announceChange(transaction.db, null, { topics: ["users"] });
 		return getUser(transaction, actor.id);
 	});
 };

@@ -16,9 +16,15 @@ export const saveAdmin = async (services: Pick<Services, "db" | "clock">, admin:
 
 	await inTransaction(services, async (transaction) => {
 		const { db, clock } = transaction;
-		const existing = await db.selectFrom("users").select(["id", "role"]).where("email", "=", email).executeTakeFirst();
+		const existing = await db
+			.selectFrom("users")
+			.select(["id", "role"])
+			.where("email", "=", email)
+			.executeTakeFirst();
 		if (existing?.role === "staff") {
-			throw new Error(`${email} belongs to a staff member. Use another address, then change their role in the app.`);
+			throw new Error(
+				`${email} belongs to a staff member. Use another address, then change their role in the app.`,
+			);
 		}
 		if (existing) {
 			await db.updateTable("users").set(access).where("id", "=", existing.id).execute();

@@ -28,6 +28,10 @@ export const guardRoutes = (server: Server, services: Services): void => {
 	server.addHook("onRequest", async (request) => {
 		const { access = "admin" } = request.routeOptions.config;
 		if (access === "public" || request.is404) return;
-		request.context = { ...services, actor: await admit(services, bearerToken(request), access), log: request.log };
+		request.context = {
+			...services,
+			actor: await admit(services, bearerToken(request), access),
+			log: request.log,
+		};
 	});
 };

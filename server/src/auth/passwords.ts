@@ -9,7 +9,10 @@ const normalised = (password: string): string => password.normalize("NFKC");
 export const hashPassword = (password: string): Promise<string> => hash(normalised(password));
 
 /** Takes as long without a stored hash as with one, so that timing does not reveal who has an account. */
-export const passwordMatches = async (stored: string | null | undefined, password: string): Promise<boolean> => {
+export const passwordMatches = async (
+	stored: string | null | undefined,
+	password: string,
+): Promise<boolean> => {
 	if (stored) return verify(stored, normalised(password));
 	await hashPassword(password);
 	return false;

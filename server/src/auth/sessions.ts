@@ -1,11 +1,13 @@
 import type { Tokens } from "@branchwell/contract";
 import { addHours, addMinutes } from "date-fns";
+import type { SelectQueryBuilder } from "kysely";
 
 import { announce } from "../platform/announce";
 import type { Actor, Services } from "../platform/context";
 import type { Database } from "../platform/database";
 import { accountDisabled, notSignedIn } from "../platform/errors";
 import { randomToken, sha256 } from "../platform/secrets";
+import type { Tables } from "../platform/tables";
 import { selectUsers } from "../users/user-queries";
 
 const ACCESS_MINUTES = 15;
@@ -29,7 +31,10 @@ const newTokenPair = (now: Date): TokenPair => {
 	};
 };
 
-export const startSession = async ({ db, clock }: Pick<Services, "db" | "clock">, userId: string): Promise<Tokens> => {
+export const startSession = async (
+	{ db, clock }: Pick<Services, "db" | "clock">,
+	userId: string,
+): Promise<Tokens> => {
 	const { tokens, stored } = newTokenPair(clock.now());
 	await db
 		.insertInto("sessions")
@@ -63,18 +68,33 @@ export const renewSession = async ({ db, clock }: Services, refreshToken: string
 	throw owner?.active === false ? accountDisabled(401) : notSignedIn();
 };
 
-export const authenticate = async ({ db, clock }: Services, accessToken: string): Promise<Actor> => {
-	const now = clock.now();
-	const accessHash = sha256(accessToken);
-	const { previousRefreshHash, ...actor } = await selectUsers(db, now)
+const selectActors = (db: Database, now: Date): SelectQueryBuilder<Tables, "users" | "sessions", Actor> =>
+	selectUsers(db, now)
 		.innerJoin("sessions", "sessions.userId", "users.id")
-		.select(["sessions.id as sessionId", "accessExpiresAt", "previousRefreshHash"])
-		.where("accessHash", "=", accessHash)
+		.select(["sessions.id as sessionId", "accessExpiresAt"])
 		.where("accessExpiresAt", ">", now.toISOString())
-		.where("users.active", "=", true)
+		.where("users.active", "=", true);
+
+/** The actor as they are now, or nothing if their sign-in has ended or their rights have changed. */
+export const confirmActor = ({ db, clock }: Services, actor: Actor): Promise<Actor | undefined> =>
+	selectActors(db, clock.now())
+		.where("sessions.id", "=", actor.sessionId)
+		.where("role", "=", actor.role)
+		.where("branchId", "is not distinct from", actor.branchId)
+		.executeTakeFirst();
+
+export const authenticate = async ({ db, clock }: Services, accessToken: string): Promise<Actor> => {
+	const accessHash = sha256(accessToken);
+	const { previousRefreshHash, ...actor } = await selectActors(db, clock.now())
+		.select("previousRefreshHash")
+		.where("accessHash", "=", accessHash)
 		.executeTakeFirstOrThrow(notSignedIn);
 	if (previousRefreshHash) {
-		await db.updateTable("sessions").set({ previousRefreshHash: null }).where("accessHash", "=", accessHash).execute();
+		await db
+			.updateTable("sessions")
+			.set({ previousRefreshHash: null })
+			.where("accessHash", "=", accessHash)
+			.execute();
 	}
 	return actor;
 };

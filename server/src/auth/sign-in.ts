@@ -8,7 +8,11 @@ import { startSession } from "./sessions";
 
 const incorrect = (): Refusal => new Refusal(401, "invalid_credentials", "Incorrect email or password");
 
-export const signIn = async (services: Services, credentials: Credentials, source: string): Promise<SignIn> => {
+export const signIn = async (
+	services: Services,
+	credentials: Credentials,
+	source: string,
+): Promise<SignIn> => {
 	const account = await services.db
 		.selectFrom("users")
 		.select(["id", "passwordHash"])
@@ -26,7 +30,11 @@ export const signIn = async (services: Services, credentials: Credentials, sourc
 			.executeTakeFirstOrThrow(incorrect);
 		if (!user.active) throw accountDisabled(403);
 		if (user.invitation === "expired") {
-			throw new Refusal(401, "password_expired", "This temporary password has expired. Ask your administrator for a new one");
+			throw new Refusal(
+				401,
+				"password_expired",
+				"This temporary password has expired. Ask your administrator for a new one",
+			);
 		}
 		return { ...(await startSession(transaction, user.id)), user, company: services.settings.company };
 	});

@@ -17,7 +17,12 @@ export const holdActiveBranch = async (db: Database, branchId: string): Promise<
 };
 
 /** `field` is the input that named the person. */
-export const holdActiveStaff = async (db: Database, branchId: string, userId: string, field: string): Promise<void> => {
+export const holdActiveStaff = async (
+	db: Database,
+	branchId: string,
+	userId: string,
+	field: string,
+): Promise<void> => {
 	await db
 		.selectFrom("users")
 		.select("id")

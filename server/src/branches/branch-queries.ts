@@ -6,11 +6,13 @@ import type { Context } from "../platform/context";
 import { notFound } from "../platform/errors";
 import { containsText, userName } from "../platform/expressions";
 import { byName, fetchPage } from "../platform/paging";
+import { namedPeriod } from "../platform/periods";
+import { OF_BRANCH, revenueOf } from "../revenue/figures";
 import { inScope } from "../platform/scope";
 import type { Tables } from "../platform/tables";
 
-const selectBranches = ({ db, actor }: Context): SelectQueryBuilder<Tables, "branches", Branch> =>
-	db
+const selectBranches = (context: Context): SelectQueryBuilder<Tables, "branches", Branch> =>
+	context.db
 		.selectFrom("branches")
 		.selectAll()
 		.select([
@@ -18,8 +20,12 @@ const selectBranches = ({ db, actor }: Context): SelectQueryBuilder<Tables, "bra
 			sql<string>`(
 				select percent from branch_shares where branch_id = branches.id order by from_month desc limit 1
 			)`.as("revenueSharePercent"),
+			sql<number>`(select count(*) from complaints where branch_id = branches.id and ${IS_OPEN})`.as(
+				"openComplaints",
+			),
+			revenueOf(OF_BRANCH, namedPeriod(context, "this_month")).as("revenueThisMonth"),
 		])
-		.where(inScope(actor, "branches.id"));
+		.where(inScope(context.actor, "branches.id"));
 
 export const getBranch = (context: Context, id: string): Promise<Branch> =>
 	selectBranches(context)
@@ -31,7 +37,10 @@ export const listBranches = (context: Context, query: BranchQuery): Promise<Page
 	let branches = selectBranches(context);
 	if (status) branches = branches.where("status", "=", status);
 	if (city) branches = branches.where(sql`fold(city)`, "=", sql`fold(${city})`);
-	if (q) branches = branches.where((row) => row.or(["name", "code", "city"].map((column) => containsText(column, q))));
+	if (q)
+		branches = branches.where((row) =>
+			row.or(["name", "code", "city"].map((column) => containsText(column, q))),
+		);
 	return fetchPage(branches, byName("branches"), query);
 };
 
@@ -53,4 +62,10 @@ export const listAssignees = async (context: Context, branchId: string): Promise
 		.orderBy(sql`fold(name)`)
 		.execute();
 	return { items, nextCursor: null };
+};
+
+export const listCities = async ({ db }: Context): Promise<Page<string>> => {
+	const folded = sql`fold(city)`;
+	const rows = await db.selectFrom("branches").distinctOn(folded).select("city").orderBy(folded).execute();
+	return { items: rows.map(({ city }) => city), nextCursor: null };
 };

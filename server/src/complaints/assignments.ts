@@ -25,7 +25,11 @@ export const decideAssignment = async (
 		: { kind: "reassigned", fields: { branchId, assigneeUserId }, note };
 };
 
-export const reassignComplaint = (context: Context, id: string, reassignment: Reassignment): Promise<ComplaintDetail> =>
+export const reassignComplaint = (
+	context: Context,
+	id: string,
+	reassignment: Reassignment,
+): Promise<ComplaintDetail> =>
 	changeComplaint(context, {
 		id,
 		action: "reassign",

@@ -12,7 +12,7 @@ import {
 import type { Updateable } from "kysely";
 
 import { moveSupportThread } from "../chat/membership";
-import { announce } from "../platform/announce";
+import { announceChange } from "../platform/announce";
 import { type Context, inTransaction } from "../platform/context";
 import { conflict, notFound, type Refusal } from "../platform/errors";
 import type { Tables } from "../platform/tables";
@@ -56,7 +56,7 @@ const differences = (before: Snapshot, after: Snapshot): ComplaintEvent["changes
 		]),
 	);
 
-const announceChange = async ({ db, actor }: Context, before: Snapshot, after: Snapshot): Promise<void> => {
+const tellColleagues = async ({ db, actor }: Context, before: Snapshot, after: Snapshot): Promise<void> => {
 	const moved = before.branchId !== after.branchId;
 	const topics: Topic[] = ["complaints"];
 	if (before.paymentMethod === "cash" || after.paymentMethod === "cash") topics.push("cash");
@@ -66,12 +66,15 @@ const announceChange = async ({ db, actor }: Context, before: Snapshot, after: S
 		userId && userId !== before.assigneeUserId && userId !== actor.id
 			? { userId, complaintId: after.id, number: after.number }
 			: undefined;
-	await announce(db, { kind: "data", branchId: after.branchId, change: { topics, assignment } });
-	if (moved) await announce(db, { kind: "data", branchId: before.branchId, change: { topics } });
+	await announceChange(db, after.branchId, { topics, assignment });
+	if (moved) await announceChange(db, before.branchId, { topics });
 };
 
 /** The one way a complaint changes: lock, check scope, version and rules, write with the event, announce. */
-export const changeComplaint = (outer: Context, { id, action, version, decide }: ChangeRequest): Promise<ComplaintDetail> =>
+export const changeComplaint = (
+	outer: Context,
+	{ id, action, version, decide }: ChangeRequest,
+): Promise<ComplaintDetail> =>
 	inTransaction(outer, async (context) => {
 		const { db, actor, clock } = context;
 		const before = await selectComplaints(context)
@@ -84,7 +87,9 @@ export const changeComplaint = (outer: Context, { id, action, version, decide }:
 
 		const now = clock.now();
 		const { kind, fields, note } = await decide(before, context, now);
-		const unchanged = Object.entries(fields).every(([field, value]) => before[field as keyof Snapshot] === value);
+		const unchanged = Object.entries(fields).every(
+			([field, value]) => before[field as keyof Snapshot] === value,
+		);
 		if (unchanged) return getComplaint(context, id);
 
 		const after = await db
@@ -107,6 +112,6 @@ export const changeComplaint = (outer: Context, { id, action, version, decide }:
 			})
 			.execute();
 		if (after.branchId !== before.branchId) await moveSupportThread(context, id, after.branchId);
-		await announceChange(context, before, after);
+		await tellColleagues(context, before, after);
 		return getComplaint(context, id);
 	});

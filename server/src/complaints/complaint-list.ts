@@ -1,4 +1,10 @@
-import { type Complaint, type ComplaintPage, type ComplaintQuery, isOpen, phoneDigits } from "@branchwell/contract";
+import {
+	type Complaint,
+	type ComplaintPage,
+	type ComplaintQuery,
+	isOpen,
+	phoneDigits,
+} from "@branchwell/contract";
 
 import type { Context } from "../platform/context";
 import { instantKey, type Ordering, seek, toPage } from "../platform/paging";

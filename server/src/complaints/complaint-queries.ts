@@ -45,12 +45,17 @@ export const selectComplaints = ({ db, actor }: Context, branchId?: string): Com
 		.where(inScope(actor, "complaints.branchId", branchId));
 
 /** Runs a selection of complaints with everything that the detail screen shows. */
-export const fetchDetails = ({ actor }: Context, complaints: ComplaintSelection<Complaint>): Promise<ComplaintDetail[]> =>
+export const fetchDetails = (
+	{ actor }: Context,
+	complaints: ComplaintSelection<Complaint>,
+): Promise<ComplaintDetail[]> =>
 	complaints
 		.leftJoin("settlements", "settlements.id", "complaints.settlementId")
 		.select((row) => [
 			COLLECTOR_NAME,
-			sql<string | null>`(select phone from users where id = complaints.assignee_user_id)`.as("assigneePhone"),
+			sql<string | null>`(select phone from users where id = complaints.assignee_user_id)`.as(
+				"assigneePhone",
+			),
 			"settlementId",
 			"settlements.settledAt",
 			"settlements.receivedByUserId as settledBy",

@@ -1,7 +1,7 @@
 import { phoneDigits, tidyPhone } from "@branchwell/contract";
 import { type RawBuilder, sql, type SqlBool } from "kysely";
 
-const COMPLAINT_NUMBER = /^(?:c\s*-?\s*|#)?0*(\d{1,9})$/i;
+const COMPLAINT_NUMBER = /^(?<prefix>c\s*-?\s*|#)?0*(?<serial>\d{1,9})$/i;
 const TRIGRAM = /[\p{L}\p{N}]{3}/u;
 const SYMBOL = /[!-/:-@[-`{-~]/;
 // These scripts write names without spaces, and two characters are a whole name.
@@ -9,7 +9,7 @@ const UNSPACED = /[\p{Script=Han}\p{Script=Hangul}\p{Script=Hiragana}\p{Script=K
 
 /** The serial that `123`, `c-123` or `C-000123` stands for. */
 export const searchedSerial = (term: string): number | undefined => {
-	const digits = COMPLAINT_NUMBER.exec(term)?.[1];
+	const digits = COMPLAINT_NUMBER.exec(term)?.groups?.serial;
 	return digits ? Number(digits) : undefined;
 };
 
@@ -26,6 +26,7 @@ const matchesWord = (word: string): RawBuilder<SqlBool> => {
 
 /** Matches the customer's phone however it is spaced, or every word of the name in any order. */
 export const matchesCustomer = (term: string): RawBuilder<SqlBool> => {
+	if (COMPLAINT_NUMBER.exec(term)?.groups?.prefix) return sql`false`;
 	const words = /^\+? ?\d[\d ]*$/.test(tidyPhone(term)) ? [phoneDigits(term)] : term.split(/\s+/);
 	return sql<SqlBool>`(${sql.join(words.map(matchesWord), sql` and `)})`;
 };

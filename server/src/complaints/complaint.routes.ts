@@ -28,20 +28,34 @@ export const complaintRoutes: Routes = (server) => {
 		"/complaints",
 		{
 			config: { access: "member" },
-			schema: { summary: "List or search complaints", querystring: complaintQuerySchema, response: { 200: complaintPageSchema } },
+			schema: {
+				summary: "List or search complaints",
+				querystring: complaintQuerySchema,
+				response: { 200: complaintPageSchema },
+			},
 		},
 		({ context, query }) => listComplaints(context, query),
 	);
 
 	server.post(
 		"/complaints",
-		{ schema: { summary: "Log a complaint", body: newComplaintSchema, response: { 201: complaintDetailSchema } } },
-		async (request, reply) => reply.status(201).send(await writeOnce(request, (context) => logComplaint(context, request.body))),
+		{
+			schema: {
+				summary: "Log a complaint",
+				body: newComplaintSchema,
+				response: { 201: complaintDetailSchema },
+			},
+		},
+		async (request, reply) =>
+			reply.status(201).send(await writeOnce(request, (context) => logComplaint(context, request.body))),
 	);
 
 	server.get(
 		"/complaints/:id",
-		{ config: { access: "member" }, schema: { ...oneComplaint, summary: "A complaint with its timeline and notes" } },
+		{
+			config: { access: "member" },
+			schema: { ...oneComplaint, summary: "A complaint with its timeline and notes" },
+		},
 		({ context, params }) => getComplaint(context, params.id),
 	);
 
@@ -53,8 +67,12 @@ export const complaintRoutes: Routes = (server) => {
 
 	server.post(
 		"/complaints/:id/transition",
-		{ config: { access: "member" }, schema: { ...oneComplaint, summary: "Change the status", body: transitionSchema } },
-		(request) => writeOnce(request, (context) => transitionComplaint(context, request.params.id, request.body)),
+		{
+			config: { access: "member" },
+			schema: { ...oneComplaint, summary: "Change the status", body: transitionSchema },
+		},
+		(request) =>
+			writeOnce(request, (context) => transitionComplaint(context, request.params.id, request.body)),
 	);
 
 	server.post(

@@ -1,13 +1,16 @@
 import type { ComplaintDetail, ComplaintEdit, NewComplaint } from "@branchwell/contract";
 
 import { holdActiveBranch, holdActiveStaff } from "../branches/branch-holds";
-import { announce } from "../platform/announce";
+import { announceChange } from "../platform/announce";
 import { type Context, inTransaction } from "../platform/context";
 import { changeComplaint } from "./change-complaint";
 import { getComplaint } from "./complaint-queries";
 import { transitionComplaint } from "./transitions";
 
-export const logComplaint = (outer: Context, { assigneeUserId, ...fields }: NewComplaint): Promise<ComplaintDetail> =>
+export const logComplaint = (
+	outer: Context,
+	{ assigneeUserId, ...fields }: NewComplaint,
+): Promise<ComplaintDetail> =>
 	inTransaction(outer, async (context) => {
 		const { db, clock } = context;
 		// Checked before the insert, so that a refused complaint uses up no number.
@@ -21,9 +24,13 @@ export const logComplaint = (outer: Context, { assigneeUserId, ...fields }: NewC
 			.returning("id")
 			.executeTakeFirstOrThrow();
 		if (assigneeUserId) return transitionComplaint(context, id, { status: "assigned", assigneeUserId });
-		await announce(db, { kind: "data", branchId: fields.branchId, change: { topics: ["complaints"] } });
+		await announceChange(db, fields.branchId, { topics: ["complaints"] });
 		return getComplaint(context, id);
 	});
 
-export const editComplaint = (context: Context, id: string, { version, ...fields }: ComplaintEdit): Promise<ComplaintDetail> =>
+export const editComplaint = (
+	context: Context,
+	id: string,
+	{ version, ...fields }: ComplaintEdit,
+): Promise<ComplaintDetail> =>
 	changeComplaint(context, { id, action: "edit", version, decide: () => ({ kind: "edited", fields }) });

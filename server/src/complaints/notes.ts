@@ -1,6 +1,6 @@
 import type { ComplaintDetail, NewNote } from "@branchwell/contract";
 
-import { announce } from "../platform/announce";
+import { announceChange } from "../platform/announce";
 import { type Context, inTransaction } from "../platform/context";
 import { notFound } from "../platform/errors";
 import { getComplaint, selectComplaints } from "./complaint-queries";
@@ -12,7 +12,10 @@ export const addNote = (outer: Context, complaintId: string, { body }: NewNote):
 		const { branchId } = await selectComplaints(context)
 			.where("id", "=", complaintId)
 			.executeTakeFirstOrThrow(() => notFound("Complaint"));
-		await db.insertInto("complaintNotes").values({ complaintId, byUserId: actor.id, body, at: clock.now() }).execute();
-		await announce(db, { kind: "data", branchId, change: { topics: ["complaints"] } });
+		await db
+			.insertInto("complaintNotes")
+			.values({ complaintId, byUserId: actor.id, body, at: clock.now() })
+			.execute();
+		await announceChange(db, branchId, { topics: ["complaints"] });
 		return getComplaint(context, complaintId);
 	});

@@ -7,7 +7,11 @@ import { conflict } from "../platform/errors";
 import { changeComplaint, type ComplaintFields } from "./change-complaint";
 
 /** A payment's columns. Cash stays with whoever holds it, or else the assignee, unless another is named. */
-export const paymentFields = async (db: Database, complaint: Complaint, payment: Partial<Payment>): Promise<ComplaintFields> => {
+export const paymentFields = async (
+	db: Database,
+	complaint: Complaint,
+	payment: Partial<Payment>,
+): Promise<ComplaintFields> => {
 	const chargedAmount = payment.chargedAmount ?? complaint.chargedAmount;
 	const paymentMethod = payment.paymentMethod ?? complaint.paymentMethod;
 	if (paymentMethod !== "cash") return { chargedAmount, paymentMethod, collectedByUserId: null };
@@ -21,7 +25,11 @@ export const paymentFields = async (db: Database, complaint: Complaint, payment:
 	return { chargedAmount, paymentMethod, collectedByUserId: named ?? holder ?? assigneeUserId };
 };
 
-export const correctPayment = (context: Context, id: string, correction: PaymentCorrection): Promise<ComplaintDetail> =>
+export const correctPayment = (
+	context: Context,
+	id: string,
+	correction: PaymentCorrection,
+): Promise<ComplaintDetail> =>
 	changeComplaint(context, {
 		id,
 		action: "correct",
@@ -30,6 +38,10 @@ export const correctPayment = (context: Context, id: string, correction: Payment
 			if (complaint.cashSettled) {
 				throw conflict("cash_settled", "This cash has been handed over. Undo its settlement first");
 			}
-			return { kind: "corrected", fields: await paymentFields(db, complaint, correction), note: correction.reason };
+			return {
+				kind: "corrected",
+				fields: await paymentFields(db, complaint, correction),
+				note: correction.reason,
+			};
 		},
 	});

@@ -5,9 +5,17 @@ import { decideAssignment } from "./assignments";
 import { type Change, changeComplaint, type ComplaintFields } from "./change-complaint";
 import { paymentFields } from "./payments";
 
-export const transitionComplaint = (context: Context, id: string, transition: Transition): Promise<ComplaintDetail> => {
+export const transitionComplaint = (
+	context: Context,
+	id: string,
+	transition: Transition,
+): Promise<ComplaintDetail> => {
 	const { status, note, version } = transition;
-	const moveWith = (fields: ComplaintFields): Change => ({ kind: "status", fields: { ...fields, status }, note });
+	const moveWith = (fields: ComplaintFields): Change => ({
+		kind: "status",
+		fields: { ...fields, status },
+		note,
+	});
 
 	return changeComplaint(context, {
 		id,

@@ -30,4 +30,6 @@ export const inTransaction = <Scope extends Pick<Services, "db">, Result>(
 	context: Scope,
 	work: (context: Scope) => Promise<Result>,
 ): Promise<Result> =>
-	context.db.isTransaction ? work(context) : context.db.transaction().execute((db) => work({ ...context, db }));
+	context.db.isTransaction
+		? work(context)
+		: context.db.transaction().execute((db) => work({ ...context, db }));

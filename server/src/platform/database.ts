@@ -2,6 +2,7 @@ import { userInfo } from "node:os";
 
 import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely";
 import pg from "pg";
+import Cursor from "pg-cursor";
 
 import type { Tables } from "./tables";
 
@@ -28,7 +29,7 @@ export const openDatabase = (connectionString: string): Database => {
 	pool.on("error", ignoreLostConnection);
 	pool.on("connect", (client) => client.on("error", ignoreLostConnection));
 	return new Kysely<Tables>({
-		dialect: new PostgresDialect({ pool }),
+		dialect: new PostgresDialect({ pool, cursor: Cursor }),
 		plugins: [new CamelCasePlugin()],
 	});
 };
@@ -41,3 +42,10 @@ export const isDatabaseUnreachable = (error: Error & { code?: string }): boolean
 		? /^(08|53|57P|55000)/.test(error.code ?? "")
 		: /^(ECONN|EPIPE|ETIMEDOUT|ENOENT|ENOTFOUND|EHOSTUNREACH|EAI_AGAIN)/.test(error.code ?? "") ||
 			/Connection terminated|not queryable|timeout exceeded when trying to connect/.test(error.message);
+
+/** For `catch`: turns the breach of one constraint into a refusal, and passes any other error on. */
+export const refuseBreach =
+	(constraint: string, refusal: () => Error) =>
+	(error: unknown): never => {
+		throw violates(error, constraint) ? refusal() : error;
+	};

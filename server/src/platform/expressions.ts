@@ -1,4 +1,4 @@
-import { type RawBuilder, sql, type SqlBool } from "kysely";
+import { type Expression, type RawBuilder, sql, type SqlBool } from "kysely";
 
 // Subqueries plan faster than joins, and run only for the rows that a page returns.
 export const userName = <Name extends string | null = string>(idColumn: string): RawBuilder<Name> =>
@@ -14,3 +14,7 @@ export const isoInstant = (column: string): RawBuilder<string> =>
 /** A search of a small table that ignores case and accents, and takes every character literally. */
 export const containsText = (column: string, term: string): RawBuilder<SqlBool> =>
 	sql<SqlBool>`strpos(fold(${sql.ref(column)}), fold(${term})) > 0`;
+
+/** A sum of money in its wire form, which is "0.00" when there is nothing to add. */
+export const moneySum = (column: string, filter: Expression<SqlBool> = sql`true`): RawBuilder<string> =>
+	sql<string>`coalesce(sum(${sql.ref(column)}) filter (where ${filter}), 0.00)`;

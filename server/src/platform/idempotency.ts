@@ -32,7 +32,10 @@ export const writeOnce = <Reply>(
 			.returning(["fingerprint", "reply"])
 			.executeTakeFirstOrThrow();
 		if (!claim.fingerprint.equals(fingerprint)) {
-			throw conflict("key_reused", "An earlier try was saved before you changed this. Check it before saving again");
+			throw conflict(
+				"key_reused",
+				"An earlier try was saved before you changed this. Check it before saving again",
+			);
 		}
 		if (claim.reply !== null) return JSON.parse(claim.reply) as Reply;
 

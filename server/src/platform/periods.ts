@@ -1,6 +1,15 @@
 import type { PeriodName, PeriodQuery } from "@branchwell/contract";
 import { tz, TZDate } from "@date-fns/tz";
-import { addDays, endOfMonth, formatISO, parseISO, startOfDay, startOfMonth, subDays, subMonths } from "date-fns";
+import {
+	addDays,
+	endOfMonth,
+	formatISO,
+	parseISO,
+	startOfDay,
+	startOfMonth,
+	subDays,
+	subMonths,
+} from "date-fns";
 import { type Expression, sql, type SqlBool } from "kysely";
 
 import type { Services } from "./context";
@@ -16,6 +25,7 @@ export interface Period {
 }
 
 const NAMED_DAYS: Record<PeriodName, (today: TZDate) => [TZDate, TZDate]> = {
+	today: (today) => [today, today],
 	"7d": (today) => [subDays(today, 6), today],
 	"30d": (today) => [subDays(today, 29), today],
 	"90d": (today) => [subDays(today, 89), today],
@@ -37,11 +47,20 @@ export const namedPeriod = (calendar: Calendar, name: PeriodName): Period =>
 	periodOfDays(...NAMED_DAYS[name](companyNow(calendar)));
 
 /** The period that a query asks for, if it asks for one. */
-export const requestedPeriod = (calendar: Calendar, { period, from, to }: PeriodQuery): Period | undefined => {
+export const requestedPeriod = (
+	calendar: Calendar,
+	{ period, from, to }: PeriodQuery,
+): Period | undefined => {
 	if (period) return namedPeriod(calendar, period);
 	const zone = { in: tz(calendar.settings.company.timeZone) };
 	return from && to ? periodOfDays(parseISO(from, zone), parseISO(to, zone)) : undefined;
 };
 
-export const within = (column: string, { start, end }: Period): Expression<SqlBool> =>
+/** A period's ends, as values or as SQL. */
+export interface Span {
+	start: Date | Expression<unknown>;
+	end: Date | Expression<unknown>;
+}
+
+export const within = (column: string, { start, end }: Span): Expression<SqlBool> =>
 	sql<SqlBool>`(${sql.ref(column)} >= ${start} and ${sql.ref(column)} < ${end})`;

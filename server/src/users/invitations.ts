@@ -3,8 +3,10 @@ import { addHours } from "date-fns";
 
 import { hashPassword, temporaryPassword } from "../auth/passwords";
 import { endSessionsOf } from "../auth/sessions";
-import { announce } from "../platform/announce";
+import { announceChange } from "../platform/announce";
 import { type Context, inTransaction } from "../platform/context";
+import { conflict, Refusal } from "../platform/errors";
+import { getUser } from "./user-queries";
 import type { Mail } from "../platform/mail";
 import type { Settings } from "../platform/settings";
 
@@ -44,7 +46,21 @@ export const sendTemporaryPassword = async (context: Context, user: Invitee): Pr
 			.where("id", "=", user.id)
 			.execute();
 		await endSessionsOf(transaction, user.id);
-		await announce(transaction.db, { kind: "data", branchId: null, change: { topics: ["users"] } });
+		await announceChange(transaction.db, null, { topics: ["users"] });
 	});
 	return true;
+};
+
+export const sendNewPassword = async (context: Context, id: string): Promise<User> => {
+	const user = await getUser(context, id);
+	if (id === context.actor.id) throw conflict("own_account", "Use Change password for your own account");
+	if (!user.active) throw conflict("user_disabled", `Enable ${user.name} before sending a password`);
+	if (!(await sendTemporaryPassword(context, user))) {
+		throw new Refusal(
+			502,
+			"mail_failed",
+			"Invitation not sent: the mail server did not accept it. The password is unchanged",
+		);
+	}
+	return getUser(context, id);
 };

@@ -41,6 +41,7 @@ export const listUsers = ({ db, clock, actor }: Context, query: UserQuery): Prom
 	let users = selectUsers(db, clock.now()).where(inScope(actor, "users.branchId", query.branchId));
 	if (role) users = users.where("role", "=", role);
 	if (active !== undefined) users = users.where("active", "=", active);
-	if (q) users = users.where((row) => row.or([containsText("users.name", q), containsText("users.email", q)]));
+	if (q)
+		users = users.where((row) => row.or([containsText("users.name", q), containsText("users.email", q)]));
 	return fetchPage(users, byName("users"), query);
 };

@@ -5,7 +5,7 @@ import { accounts } from "./001-accounts";
 import { complaints } from "./002-complaints";
 import { settlements } from "./003-settlements";
 import { chat } from "./004-chat";
-import { customers } from "./005-customers";
+import { onboarding } from "./005-onboarding";
 
 const script = (statements: string): Migration => ({
 	up: async (db) => {
@@ -19,7 +19,7 @@ const MIGRATIONS: Record<string, Migration> = {
 	"002-complaints": script(complaints),
 	"003-settlements": script(settlements),
 	"004-chat": script(chat),
-	"005-customers": script(customers),
+	"005-onboarding": script(onboarding),
 };
 
 /** Brings the schema up to date. The migrator holds a lock, so processes may start together. */
@@ -28,6 +28,8 @@ export const migrate = async (db: Database): Promise<void> => {
 	const { error } = await new Migrator({ db: db.withoutPlugins(), provider }).migrateToLatest();
 	if (error) {
 		const { message, code } = error as NodeJS.ErrnoException;
-		throw new Error(`The database in DATABASE_URL could not be prepared: ${message || code}`, { cause: error });
+		throw new Error(`The database in DATABASE_URL could not be prepared: ${message || code}`, {
+			cause: error,
+		});
 	}
 };

@@ -10,6 +10,8 @@ export interface ChatTables {
 		complaintId: string | null;
 		status: Generated<"open" | "resolved">;
 		lastSeq: Generated<number>;
+		adminReadSeq: Generated<number>;
+		staffReadSeq: Generated<number>;
 		lastMessageAt: Instant;
 	};
 	messages: {
@@ -23,4 +25,5 @@ export interface ChatTables {
 		sentAt: Instant;
 	};
 	threadReads: { userId: string; threadId: string; lastReadSeq: number; lastReadAt: Instant };
+	customerLinks: { tokenHash: Buffer; threadId: string; createdAt: Instant };
 }

@@ -1,4 +1,4 @@
-import type { Generated } from "kysely";
+import type { Generated, GeneratedAlways } from "kysely";
 
 import type { Instant } from "./columns";
 
@@ -6,6 +6,7 @@ export interface SettlementTables {
 	settlements: {
 		id: Generated<string>;
 		serial: Generated<number>;
+		number: GeneratedAlways<string>;
 		branchId: string;
 		userId: string;
 		receivedByUserId: string;

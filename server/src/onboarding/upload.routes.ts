@@ -1,0 +1,53 @@
+import { idParamsSchema, uploadSchema } from "@branchwell/contract";
+import multipart from "@fastify/multipart";
+import type { FastifyError, FastifyRequest } from "fastify";
+
+import { invalidField, Refusal } from "../platform/errors";
+import type { Routes } from "../platform/routes";
+import { readImage, storeImage } from "./images";
+
+const MAX_MEGABYTES = 10;
+
+const uploadedBytes = async (request: Pick<FastifyRequest, "file">): Promise<Buffer> => {
+	const bytes = await request
+		.file()
+		.then((file) => file?.toBuffer())
+		.catch((error: FastifyError) => {
+			if (error.statusCode === 413)
+				throw new Refusal(413, "too_large", `Use an image of at most ${MAX_MEGABYTES} MB`);
+		});
+	if (!bytes?.length) throw invalidField("file", "Send the image as the multipart field named file");
+	return bytes;
+};
+
+export const uploadRoutes: Routes = async (server, services) => {
+	await server.register(multipart, {
+		limits: { fileSize: MAX_MEGABYTES * 1024 * 1024, files: 1, fields: 10 },
+	});
+
+	server.post(
+		"/uploads",
+		{
+			schema: {
+				summary: "Store the slide image in the multipart field file",
+				response: { 201: uploadSchema },
+			},
+		},
+		async (request, reply) =>
+			reply.status(201).send({ url: await storeImage(services, await uploadedBytes(request)) }),
+	);
+
+	server.get(
+		"/uploads/:id",
+		// Slides are made for customers, who have no account.
+		{ config: { access: "public" }, schema: { summary: "A slide image as JPEG", params: idParamsSchema } },
+		async ({ params }, reply) => {
+			const jpeg = await readImage(services, params.id);
+			return reply
+				.type("image/jpeg")
+				.header("cache-control", "public, max-age=31536000, immutable")
+				.header("cross-origin-resource-policy", "cross-origin")
+				.send(jpeg);
+		},
+	);
+};
