@@ -10,20 +10,20 @@ import { branchRoutes } from "./branches/branch.routes";
 import { cashRoutes } from "./cash/cash.routes";
 import { socketRoutes } from "./chat/socket.routes";
 import { threadRoutes } from "./chat/thread.routes";
+import { complaintRoutes } from "./complaints/complaint.routes";
 import { customerLinkRoutes } from "./customer/customer-link.routes";
 import { customerPageRoutes } from "./customer/customer-page.routes";
 import { dashboardRoutes } from "./dashboard/dashboard.routes";
 import { slideRoutes } from "./onboarding/slide.routes";
 import { uploadRoutes } from "./onboarding/upload.routes";
-import { keepHouse } from "./platform/housekeeping";
-import { revenueRoutes } from "./revenue/revenue.routes";
-import { complaintRoutes } from "./complaints/complaint.routes";
 import type { Services } from "./platform/context";
 import { replyWithError } from "./platform/error-handler";
 import { notFound } from "./platform/errors";
 import { healthRoutes } from "./platform/health.routes";
+import { keepHouse } from "./platform/housekeeping";
 import type { Routes, Server } from "./platform/routes";
 import { webAppRoutes } from "./platform/web-app.routes";
+import { revenueRoutes } from "./revenue/revenue.routes";
 import { userRoutes } from "./users/user.routes";
 
 const AREAS: Routes[] = [

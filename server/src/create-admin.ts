@@ -1,8 +1,7 @@
-import { text } from "node:stream/consumers";
-import { parseArgs } from "node:util";
-
 import { newPasswordSchema, userFieldsSchema } from "@branchwell/contract";
 import askPassword from "@inquirer/password";
+import { text } from "node:stream/consumers";
+import { parseArgs } from "node:util";
 import * as z from "zod";
 
 import { saveAdmin } from "./auth/first-admin";

@@ -1,6 +1,5 @@
-import { fileURLToPath } from "node:url";
-
 import closeWithGrace from "close-with-grace";
+import { fileURLToPath } from "node:url";
 
 import { buildServer } from "./app";
 import { systemClock } from "./platform/clock";

@@ -7,9 +7,9 @@ import { notFound } from "../platform/errors";
 import { containsText, userName } from "../platform/expressions";
 import { byName, fetchPage } from "../platform/paging";
 import { namedPeriod } from "../platform/periods";
-import { OF_BRANCH, revenueOf } from "../revenue/figures";
 import { inScope } from "../platform/scope";
 import type { Tables } from "../platform/tables";
+import { OF_BRANCH, revenueOf } from "../revenue/figures";
 
 const selectBranches = (context: Context): SelectQueryBuilder<Tables, "branches", Branch> =>
 	context.db

@@ -1,5 +1,4 @@
 import type { Page, Performance, PerformanceQuery } from "@branchwell/contract";
-import { sql } from "kysely";
 
 import type { Context } from "../platform/context";
 import { notFound } from "../platform/errors";

@@ -13,7 +13,7 @@ export const searchedSerial = (term: string): number | undefined => {
 	return digits ? Number(digits) : undefined;
 };
 
-// Escaped after folding, because folding turns look-alikes such as a full-width % into wildcards.
+// Escaped after folding, because folding can turn look-alikes such as a full-width % into wildcards.
 const contains = (text: string): RawBuilder<SqlBool> =>
 	sql<SqlBool>`search_text like '%' || regexp_replace(fold(${text}), '([%_!])', '!\\1', 'g') || '%' escape '!'`;
 

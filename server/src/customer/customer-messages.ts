@@ -17,7 +17,7 @@ export const customerMessageSchema = z.object({
 
 export const storeCustomerMessage = async (
 	services: Services,
-	{ threadId, customerName }: LinkedComplaint,
+	{ threadId, customerName }: Pick<LinkedComplaint, "threadId" | "customerName">,
 	form: z.infer<typeof customerMessageSchema>,
 ): Promise<void> => {
 	const { data: body, error } = messageBodySchema.safeParse(form.body);

@@ -1,6 +1,5 @@
-import { userInfo } from "node:os";
-
 import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely";
+import { userInfo } from "node:os";
 import pg from "pg";
 import Cursor from "pg-cursor";
 

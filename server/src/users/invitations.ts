@@ -6,9 +6,9 @@ import { endSessionsOf } from "../auth/sessions";
 import { announceChange } from "../platform/announce";
 import { type Context, inTransaction } from "../platform/context";
 import { conflict, Refusal } from "../platform/errors";
-import { getUser } from "./user-queries";
 import type { Mail } from "../platform/mail";
 import type { Settings } from "../platform/settings";
+import { getUser } from "./user-queries";
 
 const VALID_HOURS = 72;
 

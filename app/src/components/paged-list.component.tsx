@@ -1,0 +1,103 @@
+import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import { type ReactElement, type ReactNode, useEffect, useState } from "react";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+
+import { type Loadable, NotLoaded, Prompt, type PromptProps, StaleWarning } from "./load-states.component";
+import { GAP, GUTTER, useColours } from "./look";
+import { usePullToRefresh } from "./pull-to-refresh.hooks";
+import { Stack } from "./stack.component";
+import { Text } from "./text.component";
+
+// At the very top a new row slides in; anywhere else the rows in view stay where they are.
+const KEEP_POSITION = { autoscrollToTopThreshold: 1 };
+
+interface PagedSource extends Loadable<unknown> {
+	hasMore?: boolean;
+	isFetching?: boolean;
+	loadMore?: () => Promise<unknown>;
+}
+
+interface PagedListProps<Item> extends Pick<FlashListProps<Item>, "getItemType"> {
+	source: PagedSource;
+	items: Item[];
+	renderItem: (item: Item) => ReactElement;
+	empty: PromptProps;
+	/** Scrolls with the rows. */
+	header?: ReactNode;
+	/** For rows that space themselves. */
+	flush?: boolean;
+}
+
+/** A list with its four states, which fetches the next page as its end comes into view. */
+export const PagedList = <Item extends { id: string }>({
+	source,
+	items,
+	renderItem,
+	empty,
+	header,
+	flush,
+	getItemType,
+}: PagedListProps<Item>): ReactElement => {
+	const { data, problem, hasMore, isFetching, loadMore } = source;
+	const spinnerColour = useColours()("hint");
+	const refreshControl = usePullToRefresh(source.refresh);
+	const [underFinger, setUnderFinger] = useState<Item[]>();
+	const release = (): void => setUnderFinger(undefined);
+
+	// Remembered, because a page cannot be fetched while a live update is refetching the others.
+	const [endSeenAt, setEndSeenAt] = useState<number>();
+	const needsPage = endSeenAt === items.length && hasMore && !isFetching && !problem;
+	useEffect(() => {
+		if (needsPage) void loadMore?.();
+	}, [needsPage, loadMore]);
+
+	return (
+		<Stack grow onTouchStart={() => setUnderFinger(items)} onTouchEnd={release} onTouchCancel={release}>
+			<FlashList
+				data={underFinger ?? items}
+				keyExtractor={(item) => item.id}
+				getItemType={getItemType}
+				renderItem={({ item }) => <View style={!flush && styles.spaced}>{renderItem(item)}</View>}
+				ListHeaderComponent={
+					<Stack gap={GAP} style={Boolean(header ?? problem) && styles.spaced}>
+						<StaleWarning source={source} />
+						{header}
+					</Stack>
+				}
+				ListEmptyComponent={data === undefined ? <NotLoaded source={source} /> : <Prompt {...empty} />}
+				ListFooterComponent={
+					hasMore ? (
+						<View style={styles.footer}>
+							{problem ? (
+								<Text kind="caption">The rest will load once the server answers.</Text>
+							) : (
+								<ActivityIndicator aria-label="Loading more" color={spinnerColour} />
+							)}
+						</View>
+					) : null
+				}
+				onEndReached={() => setEndSeenAt(items.length)}
+				onEndReachedThreshold={1.5}
+				maintainVisibleContentPosition={KEEP_POSITION}
+				refreshControl={refreshControl}
+				keyboardShouldPersistTaps="handled"
+				contentContainerStyle={styles.content}
+			/>
+		</Stack>
+	);
+};
+
+/** What stays above a list while it scrolls: search, segments and filters. */
+export const ListControls = ({ children }: { children: ReactNode }): ReactElement => (
+	<Stack gap={4} style={styles.controls}>
+		{children}
+	</Stack>
+);
+
+const styles = StyleSheet.create({
+	// The last row clears the floating button.
+	content: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 84 },
+	controls: { paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 4 },
+	spaced: { paddingBottom: GAP },
+	footer: { alignItems: "center", padding: GAP },
+});

@@ -1,0 +1,81 @@
+import {
+	type CashEntry,
+	type CashHolder,
+	handoverSchema,
+	plural,
+	type Receipt,
+	sumAmounts,
+} from "@branchwell/contract";
+import { type ReactElement, useState } from "react";
+
+import { TextField } from "../../../components/form-fields.component";
+import { FormSheet } from "../../../components/form-frames.component";
+import { Fact } from "../../../components/list-row.component";
+import { Stack } from "../../../components/stack.component";
+import { Format } from "../../../services/format.service";
+import { useSettle } from "../../../store/api/cash.api";
+import { useDraftForm } from "../../../store/forms/form.hooks";
+import { useFormat } from "../../../store/session/session.hooks";
+
+const noteFormSchema = handoverSchema.pick({ note: true });
+
+const totalOf = (entries: CashEntry[]): string => sumAmounts(entries.map(({ amount }) => amount));
+
+export const describeEntries = (entries: CashEntry[], format: Format): string =>
+	`${plural(entries.length, "entry", "entries")} · ${format.money(totalOf(entries))}`;
+
+interface SettleSheetProps {
+	/** Each with only their selected entries. */
+	holders: CashHolder[];
+	onSettled: (receipts: Receipt[]) => void;
+	onClose: () => void;
+}
+
+export const SettleSheet = ({ onSettled, onClose, ...live }: SettleSheetProps): ReactElement => {
+	const format = useFormat();
+	const settle = useSettle();
+	// What the admin counts is what was on screen when the sheet opened. The server refuses if it has changed.
+	const [holders] = useState(live.holders);
+	const entries = holders.flatMap((holder) => holder.entries);
+	const expectedTotal = totalOf(entries);
+	const form = useDraftForm({
+		name: "settle",
+		schema: noteFormSchema,
+		initial: { note: "" },
+		save: async ({ note }, { key }) => {
+			const versions = Object.fromEntries(entries.map(({ complaintId, version }) => [complaintId, version]));
+			const { items } = await settle({
+				key,
+				body: { complaintIds: Object.keys(versions), versions, expectedTotal, note },
+			});
+			onSettled(items);
+		},
+	});
+	const outdated = form.problem?.code === "entries_changed";
+
+	return (
+		<FormSheet
+			title="Settle cash"
+			subtitle="Count it before you confirm. Each person gets a receipt."
+			submitLabel={outdated ? "Review the entries" : `Received ${format.money(expectedTotal)}`}
+			form={outdated ? { ...form, submit: onClose } : form}
+			onClose={onClose}
+		>
+			<Stack gap={6}>
+				{holders.map((holder) => (
+					<Fact
+						key={`${holder.userId} ${holder.branchId}`}
+						label={holder.name}
+						value={describeEntries(holder.entries, format)}
+					/>
+				))}
+			</Stack>
+			<TextField
+				control={form.control}
+				name="note"
+				label="Note (optional)"
+				placeholder="Where or how it was handed over"
+			/>
+		</FormSheet>
+	);
+};

@@ -1,0 +1,91 @@
+import { LIMITS, messageBodySchema, type Thread } from "@branchwell/contract";
+import { Input } from "@ui-kitten/components";
+import { type ReactElement, useRef } from "react";
+import { Platform, StyleSheet, type TextInputKeyPressEvent } from "react-native";
+
+import { IconButton } from "../../../../components/button.component";
+import { ProblemCallout } from "../../../../components/callout.component";
+import { FieldNotes, NO_FOCUS_RING } from "../../../../components/field.component";
+import { TOUCH_TARGET } from "../../../../components/look";
+import { Footer } from "../../../../components/screen.component";
+import { Row } from "../../../../components/stack.component";
+import { useMessageDraft } from "../../../../store/chat/chat.hooks";
+import { queueMessage } from "../../../../store/chat/outbox";
+import { useTask } from "../../../../store/forms/task.hooks";
+import { useAppDispatch } from "../../../../store/store";
+
+const COUNTER_FROM = LIMITS.text - 200;
+const MAX_LINES = 5;
+const CHARACTERS_PER_LINE = 34;
+
+interface ComposerProps {
+	thread: Thread;
+	/** Added to the draft when the composer opens. */
+	mention?: string;
+	onSent: () => void;
+}
+
+/** Holds its own text, so that typing redraws no message. */
+export const MessageComposer = ({ thread, mention, onSent }: ComposerProps): ReactElement => {
+	const dispatch = useAppDispatch();
+	const [text, setText] = useMessageDraft(thread.id, mention);
+	const { run, problem } = useTask();
+	const storing = useRef(false);
+	const { data: body } = messageBodySchema.safeParse(text);
+
+	const send = async (): Promise<void> => {
+		if (!body || storing.current) return;
+		storing.current = true;
+		const failure = await run(() => dispatch(queueMessage(thread.id, body)));
+		storing.current = false;
+		if (failure) return;
+		// Whatever was typed while the message was being stored stays.
+		setText((typed) => (typed.startsWith(text) ? typed.slice(text.length) : typed));
+		onSent();
+	};
+	const sendOnEnter = (event: TextInputKeyPressEvent): void => {
+		const { key, shiftKey, isComposing } = event.nativeEvent as Partial<KeyboardEvent>;
+		if (key !== "Enter" || shiftKey || isComposing) return;
+		event.preventDefault();
+		void send();
+	};
+	// A phone grows the field by itself, and its Enter key starts a new line.
+	const lines = text
+		.split("\n")
+		.reduce((count, line) => count + Math.ceil((line.length || 1) / CHARACTERS_PER_LINE), 0);
+	const inBrowser = Platform.OS === "web" && {
+		onKeyPress: sendOnEnter,
+		numberOfLines: Math.min(lines, MAX_LINES),
+	};
+
+	return (
+		<Footer>
+			<ProblemCallout problem={problem} />
+			<Row style={styles.row}>
+				<Input
+					multiline
+					aria-label="Message"
+					placeholder={thread.title.length < 20 ? `Message ${thread.title}` : "Message"}
+					value={text}
+					onChangeText={setText}
+					style={styles.input}
+					textStyle={[NO_FOCUS_RING, styles.text]}
+					{...inBrowser}
+				/>
+				<IconButton icon="send" look="filled" label="Send" disabled={!body} onPress={() => void send()} />
+			</Row>
+			{text.length >= COUNTER_FROM && (
+				<FieldNotes
+					counter={`${text.length}/${LIMITS.text}`}
+					error={body ? undefined : "Too long to send. Shorten it, or send it in two parts"}
+				/>
+			)}
+		</Footer>
+	);
+};
+
+const styles = StyleSheet.create({
+	row: { alignItems: "flex-end" },
+	input: { flex: 1, borderRadius: TOUCH_TARGET / 2 },
+	text: { maxHeight: 120, paddingTop: 0, paddingBottom: 0 },
+});

@@ -1,0 +1,41 @@
+import { Children, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { Card } from "../../../../components/card.component";
+import { COLUMN, GAP, GUTTER } from "../../../../components/look";
+
+const TILE_PADDING = 12;
+
+interface TileProps {
+	/** Read as "label: value", whichever of the two is drawn first. */
+	label: string;
+	value: string | number;
+	onPress: () => void;
+	children: ReactNode;
+}
+
+export const Tile = ({ label, value, ...card }: TileProps): ReactElement => (
+	<Card gap={0} aria-label={`${label}: ${value}`} style={styles.tile} {...card} />
+);
+
+/** Tiles share a row equally, and take a row each when the widest text, in points, would not fit. */
+export const Tiles = ({ widest, children }: { widest: number; children: ReactNode }): ReactElement => {
+	const { width, fontScale } = useWindowDimensions();
+	const room =
+		(Math.min(width, COLUMN.maxWidth) - 2 * GUTTER + GAP) / Children.count(children) - GAP - TILE_PADDING - 4;
+	const abreast = widest * fontScale <= room;
+	return (
+		<View style={[styles.tiles, abreast && styles.abreast]}>
+			{Children.map(children, (tile) => (
+				<View style={abreast && styles.share}>{tile}</View>
+			))}
+		</View>
+	);
+};
+
+const styles = StyleSheet.create({
+	tiles: { gap: GAP },
+	abreast: { flexDirection: "row" },
+	share: { flex: 1 },
+	tile: { flexGrow: 1, paddingLeft: TILE_PADDING, paddingRight: 2, paddingVertical: 10 },
+});

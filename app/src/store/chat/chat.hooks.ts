@@ -1,0 +1,79 @@
+import type { Message, Thread } from "@branchwell/contract";
+import { type Dispatch, type SetStateAction, useEffect, useState } from "react";
+import { shallowEqual } from "react-redux";
+
+import type { Problem } from "../../services/problem.model";
+import { keepDraft, openDraft } from "../forms/drafts.slice";
+import { useTask } from "../forms/task.hooks";
+import { useIsOnScreen } from "../live/live.hooks";
+import { useAppDispatch, useAppSelector } from "../store";
+import { catchUp, fetchEarlier, reportRead } from "./history";
+import { latestRun } from "./messages.slice";
+import { inWritingOrder, type Unsent } from "./outbox.slice";
+
+const NO_MESSAGES: Message[] = [];
+
+interface Conversation {
+	messages: Message[];
+	isLoading: boolean;
+	problem: Problem | undefined;
+	reload: () => void;
+	loadEarlier: () => void;
+}
+
+/** Unsent messages in the order that they were written: one thread's, or all. */
+export const useUnsent = (threadId?: string): Unsent[] =>
+	useAppSelector(
+		({ outbox }) => inWritingOrder(outbox).filter((unsent) => !threadId || unsent.threadId === threadId),
+		shallowEqual,
+	);
+
+/** A thread's messages, kept whole and marked read for as long as they are on screen. */
+export const useConversation = ({ id, lastReadSeq }: Thread): Conversation => {
+	const dispatch = useAppDispatch();
+	const onScreen = useIsOnScreen();
+	const socketOpen = useAppSelector((state) => state.connection.socketOpen);
+	const messages = useAppSelector((state) => state.messages[id]?.items ?? NO_MESSAGES);
+	const { run, busy, problem } = useTask();
+	const [reloads, setReloads] = useState(0);
+
+	useEffect(() => {
+		if (onScreen) void run(() => dispatch(catchUp(id)));
+	}, [dispatch, run, id, onScreen, socketOpen, reloads]);
+
+	const isWhole = latestRun(messages).length === messages.length;
+	const shownSeq = isWhole ? (messages.at(-1)?.seq ?? 0) : 0;
+	const hasUnread = shownSeq > lastReadSeq;
+	useEffect(() => {
+		if (onScreen && socketOpen && hasUnread) dispatch(reportRead(id, shownSeq));
+	}, [dispatch, id, onScreen, socketOpen, hasUnread, shownSeq]);
+
+	return {
+		messages,
+		isLoading: busy,
+		problem,
+		reload: () => setReloads(reloads + 1),
+		loadEarlier: (): void => {
+			if (!busy && (messages[0]?.seq ?? 1) > 1) void run(() => dispatch(fetchEarlier(id)));
+		},
+	};
+};
+
+/** A thread's unsent text, kept like any form's. */
+export const useMessageDraft = (
+	threadId: string,
+	mention?: string,
+): [string, Dispatch<SetStateAction<string>>] => {
+	const dispatch = useAppDispatch();
+	const name = `message/${threadId}`;
+	const [{ key, values }] = useState(() => dispatch(openDraft(name)));
+	const saved = String(values.body ?? "");
+	const [body, setBody] = useState(
+		mention && !saved.includes(mention) ? `${saved} ${mention} `.trimStart() : saved,
+	);
+	useEffect(
+		() => dispatch(keepDraft(name, body ? { key, values: { body } } : undefined)),
+		[dispatch, name, key, body],
+	);
+	return [body, setBody];
+};

@@ -1,0 +1,30 @@
+import type { Topic } from "@branchwell/contract";
+import { useIsFocused } from "@react-navigation/native";
+
+import { useFormat } from "../session/session.hooks";
+import { useAppSelector } from "../store";
+import type { News } from "./connection.slice";
+
+export const useIsOnScreen = (): boolean => {
+	const inForeground = useAppSelector((state) => state.connection.inForeground);
+	return useIsFocused() && inForeground;
+};
+
+/** When any of the topics last changed. At least 1, since what the device had saved was asked for at 0. */
+export const useChangedAt = (topics: readonly Topic[]): number =>
+	useAppSelector(({ connection }) => Math.max(...topics.map((topic) => connection.changedAt[topic] ?? 1)));
+
+export const useNews = (): News | undefined => useAppSelector((state) => state.connection.news);
+
+/** What the banner says, or nothing while online. */
+export const useOfflineNotice = (): string | undefined => {
+	const format = useFormat();
+	const online = useAppSelector((state) => state.connection.online);
+	const savedAt = useAppSelector(
+		(state) => Math.min(...Object.values(state.connection.shown)) + state.session.clockOffset,
+	);
+	if (online) return undefined;
+	if (savedAt === Infinity) return "Offline. Trying to reconnect.";
+	const when = format.isToday(savedAt) ? `at ${format.time(savedAt)}` : `on ${format.dateTime(savedAt)}`;
+	return `Offline. Showing what was saved ${when}.`;
+};
