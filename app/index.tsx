@@ -1,3 +1,5 @@
+import "./src/app/validation-settings";
+
 import { registerRootComponent } from "expo";
 
 import { App } from "./src/app/app.component";

@@ -74,7 +74,12 @@ export const buildServer = (services: Services, { logger, webAppRoot }: ServerOp
 	});
 	void server.register(helmet, {
 		contentSecurityPolicy: {
-			directives: { imgSrc: ["'self'", "data:", "blob:"], upgradeInsecureRequests: null },
+			// The app reads a chosen slide image back from a blob before uploading it.
+			directives: {
+				connectSrc: ["'self'", "blob:"],
+				imgSrc: ["'self'", "data:", "blob:"],
+				upgradeInsecureRequests: null,
+			},
 		},
 	});
 	server.addHook("onRequest", (_request, reply, done) => {

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { TOUCH_TARGET } from "./look";
 import { Text } from "./text.component";
 
-const initialsOf = (name: string): string => {
+export const initialsOf = (name: string): string => {
 	const [first = [], ...others] = name.split(/\s+/).map((word) => [...word]);
 	return `${first[0] ?? ""}${others.at(-1)?.[0] ?? first[1] ?? ""}`.toUpperCase();
 };

@@ -2,6 +2,7 @@ import { Button as EvaButton } from "@ui-kitten/components";
 import type { ReactElement } from "react";
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 
+import { Accessory } from "./accessory.component";
 import { Icon, type IconName } from "./icon.component";
 import { type Colour, GUTTER, TOUCH_TARGET, useColours } from "./look";
 import { useIsOffline } from "./offline.component";
@@ -52,7 +53,7 @@ export const Button = ({
 			size={size}
 			status={danger ? "danger" : "primary"}
 			disabled={disabled}
-			accessoryLeft={accessory && (() => accessory)}
+			accessoryLeft={<Accessory>{accessory}</Accessory>}
 			style={[grow && styles.grow, props.style]}
 			onPress={() => onPress()}
 		>

@@ -1,5 +1,5 @@
 import { StyleService, useStyleSheet } from "@ui-kitten/components";
-import { type ReactElement, useRef } from "react";
+import { type ReactElement, useEffect, useRef, useState } from "react";
 import { ScrollView } from "react-native";
 
 import type { ChoiceProps } from "./choice.model";
@@ -10,6 +10,7 @@ import { Text } from "./text.component";
 import { Touchable, type TouchableProps } from "./touchable.component";
 
 const CHIP_GAP = 8;
+const FURTHEST_CHOSEN = 190;
 
 interface ChipProps extends TouchableProps {
 	label: string;
@@ -34,7 +35,7 @@ export const Chip = ({ label, filled, icon, ...props }: ChipProps): ReactElement
 
 const chipsOf = <Value extends string>(
 	{ choices, value, onChange }: ChoiceProps<Value>,
-	onChosenLayout?: ChipProps["onLayout"],
+	onPlaced?: (value: Value, x: number) => void,
 ): ReactElement[] =>
 	choices.map((choice) => (
 		<Chip
@@ -44,7 +45,7 @@ const chipsOf = <Value extends string>(
 			filled={choice.value === value}
 			label={choice.label}
 			onPress={() => onChange(choice.value)}
-			onLayout={choice.value === value ? onChosenLayout : undefined}
+			onLayout={onPlaced && (({ nativeEvent }) => onPlaced(choice.value, nativeEvent.layout.x))}
 		/>
 	));
 
@@ -54,11 +55,12 @@ export const Chips = <Value extends string>(props: ChoiceProps<Value>): ReactEle
 	</Row>
 );
 
-/** One line of chips that scrolls from edge to edge, and opens with the chosen one in view. */
+/** One line of chips that scrolls from edge to edge, and keeps the chosen one in view. */
 export const ChipStrip = <Value extends string>(props: ChoiceProps<Value>): ReactElement => {
 	const strip = useRef<ScrollView>(null);
-	const reveal: ChipProps["onLayout"] = ({ nativeEvent: { layout } }) =>
-		strip.current?.scrollTo({ x: Math.max(0, layout.x - 160), animated: false });
+	const [places, setPlaces] = useState<Partial<Record<string, number>>>({});
+	const chosenPlace = places[props.value ?? ""] ?? 0;
+	useEffect(() => strip.current?.scrollTo({ x: Math.max(0, chosenPlace - FURTHEST_CHOSEN) }), [chosenPlace]);
 	return (
 		<ScrollView
 			ref={strip}
@@ -70,7 +72,7 @@ export const ChipStrip = <Value extends string>(props: ChoiceProps<Value>): Reac
 			style={themedStyles.strip}
 			contentContainerStyle={themedStyles.stripContent}
 		>
-			{chipsOf(props, reveal)}
+			{chipsOf(props, (value, x) => setPlaces((known) => ({ ...known, [value]: x })))}
 		</ScrollView>
 	);
 };

@@ -2,6 +2,7 @@ import { Input, type InputProps, StyleService, useStyleSheet } from "@ui-kitten/
 import { type ReactElement, type ReactNode, type Ref, useState } from "react";
 import { View } from "react-native";
 
+import { Accessory } from "./accessory.component";
 import { Icon, type IconName } from "./icon.component";
 import { GUTTER } from "./look";
 import { Row } from "./stack.component";
@@ -82,8 +83,8 @@ export const Field = ({ label, error, hint, counter, prefix, end, ...props }: Fi
 				aria-invalid={Boolean(error)}
 				size="large"
 				status={error ? "danger" : "basic"}
-				accessoryLeft={start && (() => start)}
-				accessoryRight={end && (() => end)}
+				accessoryLeft={<Accessory>{start}</Accessory>}
+				accessoryRight={<Accessory>{end}</Accessory>}
 				onFocus={() => setFocused(true)}
 				onBlur={() => setFocused(false)}
 				{...props}

@@ -107,7 +107,7 @@ export const Footer = ({ children, writes }: FooterProps): ReactElement => {
 	const { width } = useWindowDimensions();
 	return (
 		<Stack gap={8} style={[styles.footer, { paddingBottom: useSafeAreaInsets().bottom + 12 }]}>
-			<View style={[styles.footerGround, { width }]} />
+			<View style={[styles.footerGround, { width, marginLeft: -width / 2 }]} />
 			{children}
 			{writes && <OfflineReason />}
 		</Stack>
@@ -128,7 +128,7 @@ const themedStyles = StyleService.create({
 		position: "absolute",
 		top: 0,
 		bottom: 0,
-		alignSelf: "center",
+		left: "50%",
 		borderTopWidth: 1,
 		borderColor: "colour-line",
 		backgroundColor: "colour-card",

@@ -3,6 +3,7 @@ import { Input, StyleService, useStyleSheet } from "@ui-kitten/components";
 import debounce from "lodash.debounce";
 import { type ReactElement, useEffect, useMemo, useState } from "react";
 
+import { Accessory } from "./accessory.component";
 import { IconButton } from "./button.component";
 import { NO_FOCUS_RING } from "./field.component";
 import { Icon } from "./icon.component";
@@ -50,13 +51,17 @@ export const SearchField = ({ onSearch, ...props }: SearchFieldProps): ReactElem
 			onBlur={() => setFocused(false)}
 			style={!focused && styles.resting}
 			textStyle={NO_FOCUS_RING}
-			accessoryLeft={() => <Icon name="search" colour="hint" />}
+			accessoryLeft={
+				<Accessory>
+					<Icon name="search" colour="hint" />
+				</Accessory>
+			}
 			accessoryRight={
-				text
-					? () => (
-							<IconButton icon="close" label="Clear search" style={styles.clear} onPress={() => change("")} />
-						)
-					: undefined
+				<Accessory>
+					{text ? (
+						<IconButton icon="close" label="Clear search" style={styles.clear} onPress={() => change("")} />
+					) : null}
+				</Accessory>
 			}
 			{...props}
 		/>

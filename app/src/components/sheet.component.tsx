@@ -5,7 +5,7 @@ import BottomSheet, {
 	BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
 import { StyleService, useStyleSheet } from "@ui-kitten/components";
-import type { ReactElement, ReactNode } from "react";
+import { createContext, type ReactElement, type ReactNode, use, useEffect, useState } from "react";
 import { Modal, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
@@ -38,6 +38,9 @@ const Background = ({ style }: BottomSheetBackgroundProps): ReactElement => (
 
 const Handle = (): ReactElement => <View style={useStyleSheet(themedStyles).handle} />;
 
+/** Lets a sheet tell the one beneath that it is covered, and so hidden from screen readers. */
+const CoverContext = createContext<((covered: boolean) => void) | undefined>(undefined);
+
 export interface SheetProps {
 	title: string;
 	subtitle?: string;
@@ -48,6 +51,12 @@ export interface SheetProps {
 /** Open for as long as it is mounted. The Modal brings Android's Back, Escape and the focus trap. */
 export const Sheet = ({ title, subtitle, onClose, children }: SheetProps): ReactElement => {
 	const insets = useSafeAreaInsets();
+	const [covered, setCovered] = useState(false);
+	const coverParent = use(CoverContext);
+	useEffect(() => {
+		coverParent?.(true);
+		return () => coverParent?.(false);
+	}, [coverParent]);
 	const marginHorizontal = Math.max(0, (useWindowDimensions().width - MAX_WIDTH) / 2);
 	return (
 		<Modal
@@ -56,11 +65,15 @@ export const Sheet = ({ title, subtitle, onClose, children }: SheetProps): React
 			navigationBarTranslucent
 			supportedOrientations={["portrait", "landscape"]}
 			aria-label={title}
+			aria-hidden={covered}
 			onRequestClose={onClose}
 		>
 			<KeyboardAvoidingView behavior="padding" style={themedStyles.fill}>
 				<GestureHandlerRootView style={themedStyles.fill}>
 					<BottomSheet
+						// Otherwise its container clips, and a browser scrolls that to reach a field that takes the focus.
+						detached
+						enableOverDrag={false}
 						enablePanDownToClose
 						enableContentPanningGesture={false}
 						accessible={false}
@@ -85,7 +98,7 @@ export const Sheet = ({ title, subtitle, onClose, children }: SheetProps): React
 									</Stack>
 									<IconButton icon="close" label="Close" style={themedStyles.close} onPress={onClose} />
 								</Row>
-								{children}
+								<CoverContext value={setCovered}>{children}</CoverContext>
 							</Stack>
 						</BottomSheetScrollView>
 					</BottomSheet>

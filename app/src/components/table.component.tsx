@@ -31,7 +31,7 @@ export const Table = ({ label, columns: [nameHeader, ...headers], rows }: TableP
 			<ScrollView horizontal tabIndex={0} contentContainerStyle={styles.scroller}>
 				<View role="table" aria-label={label} style={[styles.scroller, { width: leastWidth }]}>
 					<View role="row" style={styles.row}>
-						<Text grow role="columnheader" kind="caption">
+						<Text role="columnheader" kind="caption" style={styles.name}>
 							{nameHeader}
 						</Text>
 						{headers.map((header, column) => (
@@ -47,7 +47,7 @@ export const Table = ({ label, columns: [nameHeader, ...headers], rows }: TableP
 					</View>
 					{rows.map(({ id, name, detail, cells }) => (
 						<View key={id} role="row" style={[styles.row, styles.ruled]}>
-							<Stack grow role="rowheader">
+							<Stack role="rowheader" style={styles.name}>
 								<Text kind="strong" numberOfLines={2}>
 									{name}
 								</Text>
@@ -74,6 +74,7 @@ export const Table = ({ label, columns: [nameHeader, ...headers], rows }: TableP
 const themedStyles = StyleService.create({
 	scroller: { flexGrow: 1 },
 	row: { flexDirection: "row", alignItems: "center", paddingVertical: 10 },
+	name: { flexGrow: 1, width: NAME_WIDTH },
 	ruled: { borderTopWidth: 1, borderColor: "colour-line" },
-	figure: { flexShrink: 0, textAlign: "right" },
+	figure: { flexGrow: 1, flexShrink: 0, textAlign: "right" },
 });

@@ -56,6 +56,7 @@ const SignedIn = ({ startFor, onVisit }: SignedInProps): ReactElement => {
 					linking={LINKING}
 					documentTitle={TITLE}
 					initialState={initialState}
+					onReady={() => onVisit({ visitor, state: initialState })}
 					onStateChange={(state) => onVisit({ visitor, state })}
 				>
 					<StackNavigator />

@@ -31,7 +31,7 @@ export const TabsNavigator = (): ReactElement => {
 	const { bottom } = useSafeAreaInsets();
 	const { branch = 0, support = 0 } = useUnreadThreads() ?? {};
 	const unread = branch + support;
-	const badge = unread > 0 && { tabBarBadge: unread, tabBarAccessibilityLabel: `Chats, ${unread} unread` };
+	const badge = unread > 0 && { tabBarBadge: unread, tabBarAccessibilityLabel: `${unread} Chats unread` };
 	useLiveNotices();
 	return (
 		<Tabs.Navigator

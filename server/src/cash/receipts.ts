@@ -1,29 +1,32 @@
 import type { Receipt, Settlement, SettlementPage, SettlementQuery } from "@branchwell/contract";
 import { type SelectQueryBuilder, sql } from "kysely";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
+import * as z from "zod";
 
 import type { Context } from "../platform/context";
 import { notFound } from "../platform/errors";
 import { branchName, moneySum, userName } from "../platform/expressions";
-import { fetchPage, instantKey, type Ordering } from "../platform/paging";
+import { fetchPage, type Ordering } from "../platform/paging";
 import { requestedPeriod, within } from "../platform/periods";
 import { inScope } from "../platform/scope";
 import type { Tables } from "../platform/tables";
 
 type Settlements<Row> = SelectQueryBuilder<Tables, "settlements", Row>;
 
-const NEWEST_FIRST: Ordering<Settlement> = {
-	column: "settledAt",
+type Numbered = Settlement & { serial: number };
+
+const NEWEST_FIRST: Ordering<Numbered> = {
+	column: "serial",
 	idColumn: "settlements.id",
 	direction: "desc",
-	key: instantKey,
-	keyOf: (row) => row.settledAt,
+	key: z.int32(),
+	keyOf: (row) => row.serial,
 };
 
 const selectSettlements = (
 	context: Context,
 	filters: Partial<SettlementQuery> = {},
-): Settlements<Settlement> => {
+): Settlements<Numbered> => {
 	const period = requestedPeriod(context, filters);
 	let settlements = context.db
 		.selectFrom("settlements")

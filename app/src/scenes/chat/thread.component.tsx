@@ -1,5 +1,5 @@
 import type { Thread } from "@branchwell/contract";
-import { type ReactElement, useEffect } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 
 import { LoadingScreen, Screen } from "../../components/screen.component";
 import { ConversationView } from "../../layouts/chat/conversation";
@@ -14,7 +14,8 @@ const subtitleOf = ({ complaintNumber, branchName, status }: Thread): string =>
 		: `Head office and everyone at ${branchName}`;
 
 export const ThreadScene = ({ route, navigation }: SceneProps<"Thread">): ReactElement => {
-	const { id, mention } = route.params;
+	const { id } = route.params;
+	const [mention] = useState(route.params.mention);
 	const links = useLinks();
 	const source = useThread(id);
 	const thread = source.data;

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { Avatar } from "../../components/avatar.component";
+import { Avatar, initialsOf } from "../../components/avatar.component";
 import { Screen } from "../../components/screen.component";
 import { Touchable } from "../../components/touchable.component";
 import { type DashboardLinks, Overview } from "../../layouts/dashboard/overview";
@@ -27,7 +27,11 @@ export const DashboardScene = ({ navigation }: TabProps<"Dashboard">): ReactElem
 		firstStep: (step) => navigation.navigate(FIRST_STEP_ROUTES[step]),
 	};
 	const account = (
-		<Touchable aria-label="Account" style={styles.account} onPress={() => navigation.navigate("Account")}>
+		<Touchable
+			aria-label={`Account (${initialsOf(name)})`}
+			style={styles.account}
+			onPress={() => navigation.navigate("Account")}
+		>
 			<Avatar name={name} />
 		</Touchable>
 	);

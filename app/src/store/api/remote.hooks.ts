@@ -62,7 +62,11 @@ export const useRemote = <Data>(query: Query<Data>, topics: readonly Topic[]): R
 	}, [dispatch, id, online, onScreen, fulfilledTimeStamp]);
 
 	const problem = error ? toProblem(error) : undefined;
-	return { data: isGone(problem) ? undefined : query.currentData, problem, refresh: refetch };
+	return {
+		data: isGone(problem) ? undefined : query.currentData,
+		problem,
+		refresh: async () => isUninitialized || refetch(),
+	};
 };
 
 export const useRemoteList = <Reply extends Page<unknown>>(

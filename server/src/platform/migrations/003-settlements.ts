@@ -15,9 +15,9 @@ create table settlements (
 	undo_reason text,
 	constraint undone_has_reason check (num_nonnulls(undone_at, undone_by_user_id, undo_reason) in (0, 3))
 );
-create index settlements_by_age on settlements (settled_at, id) include (total, undone_at);
-create index settlements_by_branch on settlements (branch_id, settled_at, id) include (total, undone_at);
-create index settlements_by_person on settlements (user_id, settled_at, id);
+create index settlements_by_age on settlements (settled_at) include (total, undone_at);
+create index settlements_by_branch on settlements (branch_id, settled_at) include (total, undone_at);
+create index settlements_by_person on settlements (user_id, settled_at);
 
 -- Amounts are copied, so that an undone receipt still reads as it did after a payment is corrected.
 create table settlement_entries (

@@ -97,7 +97,7 @@ export const BranchComparison = ({
 	const names = branches.data?.filter(({ value }) => ids.includes(value)).map(({ label }) => label);
 	const rule = `Choose 2 to ${MAX_COMPARED_BRANCHES} branches`;
 	return (
-		<Body source={isReady ? performance : undefined}>
+		<Body source={performance}>
 			<Card gap={12}>
 				<PickerField label="Branches" value={names?.join(", ") || undefined}>
 					{(close) => (

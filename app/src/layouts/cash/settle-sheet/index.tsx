@@ -56,7 +56,7 @@ export const SettleSheet = ({ onSettled, onClose, ...live }: SettleSheetProps): 
 	return (
 		<FormSheet
 			title="Settle cash"
-			subtitle="Count it before you confirm. Each person gets a receipt."
+			subtitle="Count it first. Each person gets a receipt."
 			submitLabel={outdated ? "Review the entries" : `Received ${format.money(expectedTotal)}`}
 			form={outdated ? { ...form, submit: onClose } : form}
 			onClose={onClose}

@@ -68,7 +68,7 @@ export const SupportMenu = ({
 			{link && (
 				<Sheet
 					title="The customer's link"
-					subtitle="Whoever has it can read this conversation and write in it."
+					subtitle="Whoever has it can read and write here."
 					onClose={closeLink}
 				>
 					<Card>

@@ -60,7 +60,7 @@ const RevenueFigures = ({ revenue }: { revenue: Revenue }): ReactElement => {
 			{rows.length > 0 ? (
 				<Table
 					label="Revenue by branch"
-					columns={["Branch", "Revenue", "To branch", "Company"]}
+					columns={["Branch", "Revenue", "Branch share", "Company share"]}
 					rows={rows}
 				/>
 			) : (

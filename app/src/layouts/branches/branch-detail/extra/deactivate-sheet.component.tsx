@@ -20,7 +20,7 @@ export const DeactivateSheet = ({
 	return openComplaints > 0 ? (
 		<ConfirmSheet
 			local
-			title="This branch cannot be deactivated yet"
+			title="Cannot deactivate yet"
 			message={`${name} still has ${open}. Complete, cancel or move each one first.`}
 			submitLabel={`Show ${open}`}
 			onConfirm={async () => onOpenComplaints()}

@@ -35,7 +35,7 @@ const CashHolderField = ({ complaint, control }: PaymentFieldsProps): ReactEleme
 		return (
 			<Row style={styles.holder}>
 				<Text grow kind="caption">
-					Listed under {complaint.assigneeName} until it is handed over.
+					Listed under {complaint.assigneeName} until handed over.
 				</Text>
 				<LinkButton label="Change" onPress={() => setChoosing(true)} />
 			</Row>
@@ -54,7 +54,7 @@ const CashHolderField = ({ complaint, control }: PaymentFieldsProps): ReactEleme
 			control={control}
 			name="collectedByUserId"
 			label="Who took the cash"
-			hint="Listed under them until it is handed over."
+			hint="Listed under them until handed over."
 			source={{ data: people }}
 		/>
 	);

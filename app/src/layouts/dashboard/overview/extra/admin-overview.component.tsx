@@ -34,14 +34,14 @@ export const AdminOverview = ({ figures, open }: DashboardPart): ReactElement =>
 		<>
 			<RevenueCard figures={figures} open={open} />
 			<Tiles widest={cash.length * 10.5}>
-				<Tile label="Pending cash" value={cash} onPress={open.cash}>
+				<Tile onPress={open.cash}>
 					<Text kind="caption">Pending cash</Text>
 					<Text kind="title">{cash}</Text>
 					<Text kind={hasOldCash ? "label" : "caption"} colour={hasOldCash ? "warning" : "hint"}>
 						{hasOldCash ? format.money(oldCash) : "None"} over {CASH_GRACE_DAYS} days
 					</Text>
 				</Tile>
-				<Tile label="Unread chats" value={unreadChats} onPress={() => open.unreadChats(unreadByType)}>
+				<Tile onPress={() => open.unreadChats(unreadByType)}>
 					<Text kind="caption">Unread chats</Text>
 					<Text kind="title">{unreadChats}</Text>
 					<Text kind="caption">

@@ -17,7 +17,6 @@ const OverdueCard = ({ figures: { overdue, oldestOverdueAt }, open }: DashboardP
 	const colour = overdue > 0 ? "danger" : undefined;
 	return (
 		<Card
-			aria-label={`Overdue: ${overdue}`}
 			style={colour && { backgroundColor: ground, borderColor: ground }}
 			onPress={() => open.complaints({ view: "overdue" })}
 		>
@@ -46,8 +45,7 @@ export const ComplaintTiles = ({ figures, open }: DashboardPart): ReactElement =
 			{OPEN_STATUSES.map((status) => (
 				<Tile
 					key={status}
-					label={STATUS_LABELS[status]}
-					value={figures.open[status]}
+
 					onPress={() => open.complaints({ view: status })}
 				>
 					<Text kind="figure">{figures.open[status].toLocaleString("en")}</Text>

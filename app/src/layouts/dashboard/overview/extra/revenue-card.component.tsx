@@ -1,5 +1,6 @@
 import { toCents } from "@branchwell/contract";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import Svg, { G, Rect } from "react-native-svg";
 
 import { Card } from "../../../../components/card.component";
@@ -56,10 +57,12 @@ const Comparison = ({
 	if (before === 0n) return <Text kind="caption">Nothing on {days}</Text>;
 	const percent = Math.round(Number(((now - before) * 1000n) / before) / 10);
 	if (percent === 0) return <Text kind="caption">Level with {days}</Text>;
-	const colour = percent > 0 ? "success" : "warning";
+	const [direction, colour] = percent > 0 ? (["up", "success"] as const) : (["down", "warning"] as const);
 	return (
 		<Row gap={3}>
-			<Icon name={percent > 0 ? "arrow-up" : "arrow-down"} size={14} colour={colour} />
+			<View role="img" aria-label={direction}>
+				<Icon name={`arrow-${direction}`} size={14} colour={colour} />
+			</View>
 			<Text kind="label" colour={colour}>
 				{Math.abs(percent).toLocaleString("en")}% on {days}
 			</Text>
@@ -70,7 +73,7 @@ const Comparison = ({
 export const RevenueCard = ({ figures, open }: DashboardPart): ReactElement => {
 	const revenue = useFormat().money(figures.revenueThisMonth);
 	return (
-		<Card aria-label={`Revenue this month: ${revenue}`} onPress={open.revenue}>
+		<Card onPress={open.revenue}>
 			<Row spread wrap>
 				<Stack>
 					<Text kind="caption">Revenue this month</Text>

@@ -71,8 +71,7 @@ export const StaffOverview = ({ figures, open }: DashboardPart): ReactElement =>
 	const format = useFormat();
 	const tiles = [
 		{
-			label: "Revenue this month",
-			caption: "This month",
+			label: "This month",
 			value: format.money(figures.revenueThisMonth),
 			onPress: open.revenue,
 		},
@@ -86,10 +85,10 @@ export const StaffOverview = ({ figures, open }: DashboardPart): ReactElement =>
 	return (
 		<>
 			<Tiles widest={Math.max(...tiles.map(({ value }) => value.length)) * 8}>
-				{tiles.map(({ caption, ...tile }) => (
-					<Tile key={tile.label} {...tile}>
-						<Text kind="heading">{tile.value}</Text>
-						<Text kind="caption">{caption ?? tile.label}</Text>
+				{tiles.map(({ label, value, onPress }) => (
+					<Tile key={label} onPress={onPress}>
+						<Text kind="heading">{value}</Text>
+						<Text kind="caption">{label}</Text>
 					</Tile>
 				))}
 			</Tiles>

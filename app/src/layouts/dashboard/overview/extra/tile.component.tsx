@@ -7,16 +7,11 @@ import { COLUMN, GAP, GUTTER } from "../../../../components/look";
 const TILE_PADDING = 12;
 
 interface TileProps {
-	/** Read as "label: value", whichever of the two is drawn first. */
-	label: string;
-	value: string | number;
 	onPress: () => void;
 	children: ReactNode;
 }
 
-export const Tile = ({ label, value, ...card }: TileProps): ReactElement => (
-	<Card gap={0} aria-label={`${label}: ${value}`} style={styles.tile} {...card} />
-);
+export const Tile = (card: TileProps): ReactElement => <Card gap={0} style={styles.tile} {...card} />;
 
 /** Tiles share a row equally, and take a row each when the widest text, in points, would not fit. */
 export const Tiles = ({ widest, children }: { widest: number; children: ReactNode }): ReactElement => {
