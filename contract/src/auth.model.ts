@@ -1,10 +1,10 @@
 import * as z from "zod";
 
-import { LIMITS } from "./text.model";
+import { LIMITS, storable } from "./text.model";
 import { typedEmailSchema, userSchema } from "./user.model";
 
 const password = (missing: string): z.ZodString =>
-	z.string(missing).min(1, missing).max(LIMITS.password, `Use at most ${LIMITS.password} characters`);
+	storable(z.string(missing).min(1, missing), LIMITS.password);
 
 export const newPasswordSchema = password("Enter a new password").min(10, "Use at least 10 characters");
 

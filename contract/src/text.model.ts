@@ -14,13 +14,14 @@ export const LIMITS = {
 // PostgreSQL cannot store NUL, and would silently replace half of a surrogate pair.
 const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
 
-/** Trimmed text that may be empty. `missing` is what to say when it is no text at all. */
-export const text = (max: number, missing = "Enter text"): z.ZodString =>
-	z
-		.string(missing)
-		.trim()
+export const storable = (schema: z.ZodString, max: number): z.ZodString =>
+	schema
 		.max(max, `Use at most ${max.toLocaleString("en")} characters`)
 		.refine((value) => !UNSTORABLE.test(value), "Contains a character that cannot be stored");
+
+/** Trimmed text that may be empty. `missing` is what to say when it is no text at all. */
+export const text = (max: number, missing = "Enter text"): z.ZodString =>
+	storable(z.string(missing).trim(), max);
 
 export const requiredText = (max: number, missing: string): z.ZodString => text(max, missing).min(1, missing);
 

@@ -88,6 +88,11 @@ export const buildServer = (services: Services, { logger, webAppRoot }: ServerOp
 		done();
 	});
 	void server.register(websocket, { options: { maxPayload: 32_000 } });
+	server.addHook("onResponse", (_request, _reply, done) => {
+		// During a shutdown, a finished call's keep-alive connection would otherwise hold the process.
+		if (!server.server.listening) server.server.closeIdleConnections();
+		done();
+	});
 	guardRoutes(server, services);
 	keepHouse(server, services);
 

@@ -20,13 +20,17 @@ import { ProfileScene } from "../scenes/users/profile.component";
 import { EditUserScene, NewUserScene } from "../scenes/users/user-forms.component";
 import { UsersScene } from "../scenes/users/users.component";
 import { useIsAdmin } from "../store/session/session.hooks";
+import { PRESENTATION, sceneLayout } from "./covered-scenes";
 import type { StackRoutes } from "./routes.model";
 import { TabsNavigator } from "./tabs.navigator";
 
 const Scenes = createNativeStackNavigator<StackRoutes>();
 
 export const StackNavigator = (): ReactElement => (
-	<Scenes.Navigator screenOptions={{ headerShown: false }}>
+	<Scenes.Navigator
+		screenLayout={sceneLayout}
+		screenOptions={{ headerShown: false, presentation: PRESENTATION }}
+	>
 		<Scenes.Screen name="Tabs" component={TabsNavigator} />
 		<Scenes.Screen name="Account" component={AccountScene} />
 		<Scenes.Screen name="FilteredComplaints" component={FilteredComplaintsScene} />

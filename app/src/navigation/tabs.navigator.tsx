@@ -11,6 +11,7 @@ import { ComplaintsScene } from "../scenes/complaints/complaints.component";
 import { DashboardScene } from "../scenes/dashboard/dashboard.component";
 import { useUnreadThreads } from "../store/api/threads.api";
 import { useIsAdmin } from "../store/session/session.hooks";
+import { sceneLayout } from "./covered-scenes";
 import { useLiveNotices } from "./live-notices.hooks";
 import type { TabRoutes } from "./routes.model";
 
@@ -36,6 +37,7 @@ export const TabsNavigator = (): ReactElement => {
 	return (
 		<Tabs.Navigator
 			backBehavior="history"
+			screenLayout={sceneLayout}
 			screenOptions={{
 				headerShown: false,
 				tabBarLabelPosition: "below-icon",

@@ -1,5 +1,5 @@
 import { joinThreads } from "../chat/membership";
-import { inTransaction, type Services } from "../platform/context";
+import { inTransaction, type Store } from "../platform/context";
 import { hashPassword } from "./passwords";
 import { endSessionsOf } from "./sessions";
 
@@ -10,7 +10,7 @@ interface Admin {
 }
 
 /** Makes an administrator, or lets an existing one back in with a new password. */
-export const saveAdmin = async (services: Pick<Services, "db" | "clock">, admin: Admin): Promise<void> => {
+export const saveAdmin = async (services: Store, admin: Admin): Promise<void> => {
 	const { name, email, password } = admin;
 	const access = { name, active: true, passwordHash: await hashPassword(password), passwordExpiresAt: null };
 

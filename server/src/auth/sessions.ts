@@ -3,7 +3,7 @@ import { addHours, addMinutes } from "date-fns";
 import type { SelectQueryBuilder } from "kysely";
 
 import { announce } from "../platform/announce";
-import type { Actor, Services } from "../platform/context";
+import type { Actor, Services, Store } from "../platform/context";
 import type { Database } from "../platform/database";
 import { accountDisabled, notSignedIn } from "../platform/errors";
 import { randomToken, sha256 } from "../platform/secrets";
@@ -31,10 +31,7 @@ const newTokenPair = (now: Date): TokenPair => {
 	};
 };
 
-export const startSession = async (
-	{ db, clock }: Pick<Services, "db" | "clock">,
-	userId: string,
-): Promise<Tokens> => {
+export const startSession = async ({ db, clock }: Store, userId: string): Promise<Tokens> => {
 	const { tokens, stored } = newTokenPair(clock.now());
 	await db
 		.insertInto("sessions")
@@ -111,7 +108,7 @@ export const endSession = async (db: Database, accessToken: string): Promise<voi
 
 /** Ends a user's sign-ins for good. The rows stay, expired, so that a refused refresh can say why. */
 export const endSessionsOf = async (
-	{ db, clock }: Pick<Services, "db" | "clock">,
+	{ db, clock }: Store,
 	userId: string,
 	keptSessionId?: string,
 ): Promise<void> => {

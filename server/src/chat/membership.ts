@@ -1,10 +1,8 @@
 import type { User } from "@branchwell/contract";
 import { type Expression, sql, type SqlBool } from "kysely";
 
-import type { Services } from "../platform/context";
+import type { Store } from "../platform/context";
 import { inScope } from "../platform/scope";
-
-type Store = Pick<Services, "db" | "clock">;
 
 /** A new member of a thread starts with nothing unread. `newcomers` pairs users with threads. */
 const welcome = async ({ db, clock }: Store, newcomers: Expression<SqlBool>): Promise<void> => {

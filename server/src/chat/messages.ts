@@ -8,7 +8,7 @@ import {
 import { type Expression, sql, type SqlBool } from "kysely";
 
 import { notification } from "../platform/announce";
-import type { Context, Services } from "../platform/context";
+import type { Context, Store } from "../platform/context";
 import { violates } from "../platform/database";
 import { conflict, notFound } from "../platform/errors";
 import { decodeCursor, encodeCursor } from "../platform/paging";
@@ -26,7 +26,7 @@ interface Sender {
 
 // One statement numbers, stores and announces the message, so the thread is locked for no round trip.
 const append = async (
-	{ db, clock }: Services,
+	{ db, clock }: Store,
 	sender: Sender,
 	{ threadId, clientId, body }: OutgoingMessage,
 ): Promise<Stored | undefined> => {
@@ -48,7 +48,7 @@ const append = async (
 
 /** Stores a message once. A repeat of its `clientId` gets the first one's id, however late it comes. */
 export const storeMessage = async (
-	services: Services,
+	services: Store,
 	sender: Sender,
 	message: OutgoingMessage,
 ): Promise<Stored> => {

@@ -14,6 +14,8 @@ export interface Services {
 	settings: Settings;
 }
 
+export type Store = Pick<Services, "db" | "clock">;
+
 /** The signed-in user behind a call, as the database has them now. */
 export interface Actor extends User {
 	sessionId: string;
