@@ -2,7 +2,7 @@ import { defineConfig } from "vitest/config";
 
 export default defineConfig({
 	test: {
-		include: ["{contract,server}/test/**/*.test.ts", "test/faults/**/*.test.ts"],
+		include: ["{contract,server}/test/**/*.test.ts", "test/**/*.test.ts"],
 		// Files share nothing but loaded modules: each test has its own database and server.
 		isolate: false,
 		maxWorkers: 3,

@@ -1,5 +1,5 @@
-import type { ComplaintStatus } from "./complaint-rules";
 import type { Category, ComplaintEvent, PaymentMethod } from "./complaint.model";
+import type { ComplaintStatus } from "./complaint-rules";
 
 export const STATUS_LABELS: Record<ComplaintStatus, string> = {
 	new: "New",

@@ -1,8 +1,8 @@
 import * as z from "zod";
 
 import { unreadThreadsSchema } from "./chat.model";
-import { OPEN_STATUSES } from "./complaint-rules";
 import { complaintDetailSchema } from "./complaint.model";
+import { OPEN_STATUSES } from "./complaint-rules";
 import { decimalSchema } from "./money.model";
 import { instantSchema } from "./period.model";
 

@@ -1,7 +1,8 @@
-import { newPasswordSchema, userFieldsSchema } from "@branchwell/contract";
-import askPassword from "@inquirer/password";
 import { text } from "node:stream/consumers";
 import { parseArgs } from "node:util";
+
+import { newPasswordSchema, userFieldsSchema } from "@branchwell/contract";
+import askPassword from "@inquirer/password";
 import * as z from "zod";
 
 import { saveAdmin } from "./auth/first-admin";

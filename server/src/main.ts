@@ -1,5 +1,6 @@
-import closeWithGrace from "close-with-grace";
 import { fileURLToPath } from "node:url";
+
+import closeWithGrace from "close-with-grace";
 
 import { buildServer } from "./app";
 import { systemClock } from "./platform/clock";

@@ -1,16 +1,16 @@
 import { sql } from "kysely";
 import { onTestFinished } from "vitest";
+import WebSocket from "ws";
 
-import { onServer } from "../../dev/postgres";
-import { memoryDevice } from "../../dev/stand-ins/device";
 import { openWebSocket } from "../../app/src/services/web-socket.service";
 import { SessionKeeper } from "../../app/src/store/session/session-keeper";
+import { onServer } from "../../dev/postgres";
+import { memoryDevice } from "../../dev/stand-ins/device";
 import { saveAdmin } from "../../server/src/auth/first-admin";
 import { systemClock } from "../../server/src/platform/clock";
 import { openDatabase } from "../../server/src/platform/database";
 import { startDeployment } from "../support/deployment";
 import { FIRST_ADMIN, PASSWORD, recordsOf, withStaff } from "../support/records";
-import WebSocket from "ws";
 
 // Node 20 has no WebSocket of its own for the app's code to use.
 globalThis.WebSocket = WebSocket;

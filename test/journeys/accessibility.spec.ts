@@ -5,10 +5,9 @@ import { dropDatabase, throwAwayName } from "../../dev/postgres";
 import { SAMPLE_PASSWORD } from "../../dev/sample/cast";
 import { buildDevServer } from "../../dev/server";
 import { touristOf, TOURS } from "../support/tours";
-import { test as base, expect, WEB_APP } from "./fixtures";
+import { expect, test as base, WEB_APP } from "./fixtures";
 
 const test = base.extend({
-	// eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
 	serverUrl: async ({}, provide) => {
 		const [database, port] = [throwAwayName(), await getPort()];
 		const url = `http://127.0.0.1:${port}`;

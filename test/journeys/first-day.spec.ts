@@ -2,10 +2,9 @@ import { execFileSync } from "node:child_process";
 
 import { startDeployment } from "../support/deployment";
 import { FIRST_ADMIN, PASSWORD, temporaryPasswordIn } from "../support/records";
-import { test as base, clipboardOf, expect } from "./fixtures";
+import { clipboardOf, expect, test as base } from "./fixtures";
 
 const test = base.extend({
-	// eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
 	deployment: async ({}, provide) => {
 		const deployment = await startDeployment(1);
 		await provide(deployment);

@@ -1,6 +1,6 @@
 import { resolve } from "node:path";
 
-import { test as base, expect } from "@playwright/test";
+import { expect, test as base } from "@playwright/test";
 
 import { startCompany } from "../support/company";
 import { phoneOf } from "../support/phone";
@@ -12,7 +12,7 @@ export const WEB_APP = resolve("app/dist/web");
 
 /** Puts the page's calls and socket behind a switch. The app's own files still load, as they do on a phone. */
 const signalOf = async (page) => {
-	const signal = { isOn: true, drops: (_frame) => false };
+	const signal = { isOn: true, drops: () => false };
 	const sockets = new Set();
 	await page.route(
 		({ pathname }) => !pathname.startsWith("/app/"),
@@ -34,7 +34,6 @@ const signalOf = async (page) => {
 };
 
 export const test = base.extend({
-	// eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
 	emptyCompany: async ({}, provide) => {
 		const company = await startCompany({ webAppRoot: WEB_APP });
 		await provide(company);

@@ -27,7 +27,7 @@ export const openSocket = async (url, person) => {
 		closed,
 		received,
 		emit,
-		next: async (event, matches = (_data) => true) =>
+		next: async (event, matches = () => true) =>
 			(await waitFor((frame) => frame.event === event && matches(frame.data))).data,
 		/** Sends a message and gives the ack or the refusal. */
 		say: (threadId, body, clientId = crypto.randomUUID()) =>

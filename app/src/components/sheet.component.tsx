@@ -6,7 +6,7 @@ import BottomSheet, {
 } from "@gorhom/bottom-sheet";
 import { StyleService, useStyleSheet } from "@ui-kitten/components";
 import { createContext, type ReactElement, type ReactNode, use, useEffect, useState } from "react";
-import { Modal, useWindowDimensions, View } from "react-native";
+import { Modal, Platform, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -38,7 +38,7 @@ const Background = ({ style }: BottomSheetBackgroundProps): ReactElement => (
 
 const Handle = (): ReactElement => <View style={useStyleSheet(themedStyles).handle} />;
 
-/** Lets a sheet tell the one beneath that it is covered, and so hidden from screen readers. */
+/** Lets a sheet tell the one beneath that it is covered. Only a phone works that out by itself. */
 const CoverContext = createContext<((covered: boolean) => void) | undefined>(undefined);
 
 export interface SheetProps {
@@ -65,7 +65,7 @@ export const Sheet = ({ title, subtitle, onClose, children }: SheetProps): React
 			navigationBarTranslucent
 			supportedOrientations={["portrait", "landscape"]}
 			aria-label={title}
-			aria-hidden={covered}
+			aria-hidden={covered && Platform.OS === "web"}
 			onRequestClose={onClose}
 		>
 			<KeyboardAvoidingView behavior="padding" style={themedStyles.fill}>

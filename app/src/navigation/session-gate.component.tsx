@@ -9,8 +9,8 @@ import { FirstPasswordScene } from "../scenes/account/first-password.component";
 import { SignInScene } from "../scenes/account/sign-in.component";
 import { useOfflineNotice } from "../store/live/live.hooks";
 import { rightsOf } from "../store/session/saved-cache";
-import type { Session } from "../store/session/session-keeper";
 import { useUser } from "../store/session/session.hooks";
+import type { Session } from "../store/session/session-keeper";
 import { LINKING } from "./linking";
 import { StackNavigator } from "./stack.navigator";
 

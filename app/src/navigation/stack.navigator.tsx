@@ -2,15 +2,15 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 
 import { AccountScene } from "../scenes/account/account.component";
-import { EditBranchScene, NewBranchScene } from "../scenes/branches/branch-forms.component";
 import { BranchScene } from "../scenes/branches/branch.component";
+import { EditBranchScene, NewBranchScene } from "../scenes/branches/branch-forms.component";
 import { CompareScene } from "../scenes/branches/compare.component";
 import { PendingCashScene } from "../scenes/cash/pending-cash.component";
 import { ReceiptScene } from "../scenes/cash/receipt.component";
 import { AnnouncementScene } from "../scenes/chat/announcement.component";
 import { ThreadScene } from "../scenes/chat/thread.component";
-import { EditComplaintScene, NewComplaintScene } from "../scenes/complaints/complaint-forms.component";
 import { ComplaintScene } from "../scenes/complaints/complaint.component";
+import { EditComplaintScene, NewComplaintScene } from "../scenes/complaints/complaint-forms.component";
 import { FilteredComplaintsScene } from "../scenes/complaints/complaints.component";
 import { EditSlideScene, NewSlideScene } from "../scenes/onboarding/slide-forms.component";
 import { SlidePreviewScene } from "../scenes/onboarding/slide-preview.component";

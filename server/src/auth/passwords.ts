@@ -1,5 +1,6 @@
-import { hash, verify } from "@node-rs/argon2";
 import { randomInt } from "node:crypto";
+
+import { hash, verify } from "@node-rs/argon2";
 
 // Keyboards differ in how they compose accented letters.
 const normalised = (password: string): string => password.normalize("NFKC");

@@ -19,8 +19,10 @@ const contains = (text: string): RawBuilder<SqlBool> =>
 
 // The trigram index cannot find fewer than three letters inside a word, but can at the start of one.
 const matchesWord = (word: string): RawBuilder<SqlBool> => {
-	if (TRIGRAM.test(word) || UNSPACED.test(word)) return contains(word);
-	if (SYMBOL.test(word)) return sql<SqlBool>`search_text ~ '[^[:alnum:] ]' and ${contains(word)}`;
+	if (TRIGRAM.test(word)) return contains(word);
+	// The first condition picks a small index of the only names that can match.
+	if (SYMBOL.test(word) || UNSPACED.test(word))
+		return sql<SqlBool>`search_text ~ '[^a-z0-9 ]' and ${contains(word)}`;
 	return contains(` ${word}`);
 };
 

@@ -1,8 +1,9 @@
+import { readFile } from "node:fs/promises";
+import { createRequire } from "node:module";
+
 import formbody from "@fastify/formbody";
 import rateLimit from "@fastify/rate-limit";
 import type { FastifyError, FastifyRequest } from "fastify";
-import { readFile } from "node:fs/promises";
-import { createRequire } from "node:module";
 import * as z from "zod";
 
 import { toRefusal } from "../platform/error-handler";

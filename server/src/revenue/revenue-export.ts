@@ -1,7 +1,8 @@
+import { pipeline, type Readable } from "node:stream";
+
 import { CATEGORY_LABELS, PAYMENT_METHOD_LABELS } from "@branchwell/contract";
 import { stringify } from "csv-stringify";
 import { sql } from "kysely";
-import { pipeline, type Readable } from "node:stream";
 
 import type { Context } from "../platform/context";
 import type { Period } from "../platform/periods";

@@ -10,7 +10,7 @@ import type {
 import { skipToken } from "@reduxjs/toolkit/query";
 
 import { type Remote, type RemoteList, useRemote, useRemoteList, writeHook } from "./remote.hooks";
-import { paged, serverApi, write, type Write, type WriteTo } from "./server.api";
+import { paged, serverApi, type Write, write, type WriteTo } from "./server.api";
 import { showReply } from "./show-reply";
 
 const reads = serverApi.injectEndpoints({

@@ -17,7 +17,7 @@ import { skipToken } from "@reduxjs/toolkit/query";
 import type { Thunk } from "../store";
 import { useSavedJob } from "./figures.api";
 import { type Remote, type RemoteList, useRemote, useRemoteList, writeHook } from "./remote.hooks";
-import { paged, serverApi, write, type Write, type WriteTo } from "./server.api";
+import { paged, serverApi, type Write, write, type WriteTo } from "./server.api";
 import { showReply } from "./show-reply";
 
 const CHANGES: Topic[] = ["complaints", "cash"];

@@ -1,7 +1,7 @@
 import type { NewSlide, Page, Slide, SlideEdit, Upload } from "@branchwell/contract";
 
 import { type Remote, useRemote, writeHook } from "./remote.hooks";
-import { serverApi, write, type Write, type WriteTo } from "./server.api";
+import { serverApi, type Write, write, type WriteTo } from "./server.api";
 import { showReply } from "./show-reply";
 
 const SLIDES = "/onboarding-slides";

@@ -12,7 +12,7 @@ import type {
 
 import { identityConfirmed } from "../session/session.slice";
 import { type Remote, type RemoteList, useRemote, useRemoteList, writeHook } from "./remote.hooks";
-import { paged, serverApi, write, type Write, type WriteTo } from "./server.api";
+import { paged, serverApi, type Write, write, type WriteTo } from "./server.api";
 import { showReply } from "./show-reply";
 
 const reads = serverApi.injectEndpoints({

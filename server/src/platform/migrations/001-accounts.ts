@@ -46,6 +46,7 @@ create table users (
 	constraint only_staff_have_a_branch check ((role = 'staff') = (branch_id is not null))
 );
 create index users_by_branch on users (branch_id);
+create index users_by_name on users (fold(name), id);
 
 alter table branches add foreign key (manager_user_id) references users;
 

@@ -50,13 +50,13 @@ create trigger status_is_final before update of status on complaints for each ro
 
 create index complaints_by_age on complaints (created_at, id);
 create index complaints_by_branch on complaints (branch_id, created_at, id);
-create index complaints_by_assignee on complaints (assignee_user_id, created_at, id) include (status);
+create index complaints_by_assignee on complaints (assignee_user_id, created_at, id);
+create index complaints_by_assignee_status on complaints (assignee_user_id, status, created_at, id);
 create index complaints_by_status on complaints (status, created_at, id);
 create index complaints_by_customer on complaints (phone_digits);
 create index complaints_search on complaints using gin (search_text gin_trgm_ops);
-create index complaints_with_symbols on complaints (created_at, id) where search_text ~ '[^[:alnum:] ]';
-create index complaints_open on complaints (created_at, id) include (status, branch_id, assignee_user_id)
-	where status in ('new', 'assigned', 'in_progress');
+create index complaints_with_unusual_names on complaints (created_at, id) where search_text ~ '[^a-z0-9 ]';
+create index complaints_open on complaints (created_at, id) where status in ('new', 'assigned', 'in_progress');
 create index complaints_open_by_branch on complaints (branch_id, created_at, id) include (status, assignee_user_id)
 	where status in ('new', 'assigned', 'in_progress');
 create index complaints_completed on complaints (completed_at) include (branch_id, charged_amount)

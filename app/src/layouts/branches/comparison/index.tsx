@@ -9,7 +9,7 @@ import { ChoiceList, PickerField } from "../../../components/picker-sheet.compon
 import { Body } from "../../../components/screen.component";
 import { Segmented } from "../../../components/segmented.component";
 import { Table } from "../../../components/table.component";
-import { Format } from "../../../services/format.service";
+import type { Format } from "../../../services/format.service";
 import { usePerformance } from "../../../store/api/figures.api";
 import { useFormat } from "../../../store/session/session.hooks";
 import { useBranchChoices } from "../../common/choices.hooks";

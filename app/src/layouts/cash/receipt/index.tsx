@@ -9,7 +9,7 @@ import type { Loadable } from "../../../components/load-states.component";
 import { Pill } from "../../../components/pill.component";
 import { Body, Footer } from "../../../components/screen.component";
 import { Amount } from "../../../components/text.component";
-import { Format, fullDateLabel } from "../../../services/format.service";
+import { type Format, fullDateLabel } from "../../../services/format.service";
 import { useUndoSettlement } from "../../../store/api/cash.api";
 import { useCompany, useFormat, useIsAdmin } from "../../../store/session/session.hooks";
 import { ReasonSheet } from "../../common/reason-sheet";

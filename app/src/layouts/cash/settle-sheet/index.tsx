@@ -12,7 +12,7 @@ import { TextField } from "../../../components/form-fields.component";
 import { FormSheet } from "../../../components/form-frames.component";
 import { Fact } from "../../../components/list-row.component";
 import { Stack } from "../../../components/stack.component";
-import { Format } from "../../../services/format.service";
+import type { Format } from "../../../services/format.service";
 import { useSettle } from "../../../store/api/cash.api";
 import { useDraftForm } from "../../../store/forms/form.hooks";
 import { useFormat } from "../../../store/session/session.hooks";

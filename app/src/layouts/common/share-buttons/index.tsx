@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { Button } from "../../../components/button.component";
 import { copyText } from "../../../components/notice.component";
 import { Row } from "../../../components/stack.component";
-import { canShareText, shareText } from "../../../services/share.service.web";
+import { canShareText, shareText } from "../../../services/share.service";
 
 interface ShareButtonsProps {
 	/** What the text is, such as "Receipt". */

@@ -1,6 +1,6 @@
 import type { Message } from "@branchwell/contract";
 
-import { Format } from "../../../../services/format.service";
+import type { Format } from "../../../../services/format.service";
 import type { Unsent } from "../../../../store/chat/outbox.slice";
 
 export type Delivery = Unsent["state"] | "sent" | "seen";

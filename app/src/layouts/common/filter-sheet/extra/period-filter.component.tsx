@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 
 import { Chips } from "../../../../components/chips.component";
 import { type Choice, choicesFrom } from "../../../../components/choice.model";
-import { DateField } from "../../../../components/date-field.component.web";
+import { DateField } from "../../../../components/date-field.component";
 import { Stack } from "../../../../components/stack.component";
 import { Text } from "../../../../components/text.component";
 import { useFormat } from "../../../../store/session/session.hooks";

@@ -14,7 +14,7 @@ import { useColours } from "../../../../components/look";
 import { STATUS_TONES } from "../../../../components/pill.component";
 import { Row, Stack } from "../../../../components/stack.component";
 import { Text } from "../../../../components/text.component";
-import { Format } from "../../../../services/format.service";
+import type { Format } from "../../../../services/format.service";
 import { useFormat } from "../../../../store/session/session.hooks";
 
 const FIELD_LABELS = choicesFrom({
