@@ -126,7 +126,7 @@ const more = async (phone, look) => {
 
 const technician = async (phone, look) => {
 	await look("staff dashboard");
-	await phone.tap(/^Pending cash/);
+	await phone.tap(/Pending cash$/);
 	await look("staff cash");
 	await phone.tap("Back");
 	await phone.open("Complaints");

@@ -1,6 +1,13 @@
 import { Button as EvaButton } from "@ui-kitten/components";
 import type { ReactElement } from "react";
-import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import {
+	ActivityIndicator,
+	type StyleProp,
+	StyleSheet,
+	Text as NativeText,
+	type TextProps,
+	type ViewStyle,
+} from "react-native";
 
 import { Accessory } from "./accessory.component";
 import { Icon, type IconName } from "./icon.component";
@@ -22,6 +29,11 @@ export interface ButtonProps {
 	grow?: boolean;
 	style?: StyleProp<ViewStyle>;
 }
+
+/** UI Kitten hands it the style. */
+const ButtonLabel = ({ style, ...props }: TextProps): ReactElement => (
+	<NativeText style={[style, styles.label]} {...props} />
+);
 
 export const Button = ({
 	label,
@@ -57,7 +69,7 @@ export const Button = ({
 			style={[grow && styles.grow, props.style]}
 			onPress={() => onPress()}
 		>
-			{label}
+			<ButtonLabel>{label}</ButtonLabel>
 		</EvaButton>
 	);
 };
@@ -105,6 +117,7 @@ export const IconButton = ({
 
 const styles = StyleSheet.create({
 	grow: { flex: 1 },
+	label: { flexShrink: 1, textAlign: "center" },
 	link: { marginVertical: -12, marginRight: -12 },
 	floating: { position: "absolute", right: GUTTER, bottom: GUTTER, paddingHorizontal: 20, gap: 4 },
 	round: {

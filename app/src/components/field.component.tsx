@@ -1,6 +1,6 @@
 import { Input, type InputProps, StyleService, useStyleSheet } from "@ui-kitten/components";
 import { type ReactElement, type ReactNode, type Ref, useState } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { Accessory } from "./accessory.component";
 import { Icon, type IconName } from "./icon.component";
@@ -11,6 +11,9 @@ import { Touchable } from "./touchable.component";
 
 /** The browser's own focus ring would sit inside the field's border, which already shows the focus. */
 export const NO_FOCUS_RING = { outlineWidth: 0, outlineStyle: "solid", minWidth: 0 } as const;
+
+/** A phone grows a field of several lines by itself. */
+export const GROWS_WITH_TEXT = Platform.select<object>({ web: { fieldSizing: "content" } });
 
 interface Notes {
 	error?: string;
@@ -91,7 +94,7 @@ export const Field = ({ label, error, hint, counter, prefix, end, ...props }: Fi
 				textStyle={[
 					NO_FOCUS_RING,
 					themedStyles.text,
-					props.multiline && themedStyles.multiline,
+					props.multiline && [themedStyles.multiline, GROWS_WITH_TEXT],
 					props.textStyle,
 				]}
 			/>

@@ -1,5 +1,5 @@
 import { useTheme } from "@ui-kitten/components";
-import type { ViewStyle } from "react-native";
+import { useWindowDimensions, type ViewStyle } from "react-native";
 
 /** A colour that has a matching ground in the theme. */
 export type Tone = "primary" | "new" | "assigned" | "warning" | "success" | "neutral" | "danger";
@@ -31,3 +31,7 @@ export const useColours = (): ((colour: Colour) => string) => {
 	const theme = useTheme();
 	return (colour) => String(theme[`colour-${colour}`]);
 };
+
+/** The width of a card. */
+export const useContentWidth = (): number =>
+	Math.min(useWindowDimensions().width, COLUMN.maxWidth) - 2 * GUTTER;

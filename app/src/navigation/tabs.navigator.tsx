@@ -1,9 +1,10 @@
 import { type BottomTabNavigationOptions, createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
+import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon } from "../components/icon.component";
-import { useColours } from "../components/look";
+import { COLUMN, useColours } from "../components/look";
 import { MoreScene } from "../scenes/account/more.component";
 import { BranchesScene } from "../scenes/branches/branches.component";
 import { ChatsScene } from "../scenes/chat/chats.component";
@@ -29,6 +30,7 @@ const withIcon = (
 
 export const TabsNavigator = (): ReactElement => {
 	const colourOf = useColours();
+	const { width } = useWindowDimensions();
 	const { bottom } = useSafeAreaInsets();
 	const { branch = 0, support = 0 } = useUnreadThreads() ?? {};
 	const unread = branch + support;
@@ -42,11 +44,15 @@ export const TabsNavigator = (): ReactElement => {
 				headerShown: false,
 				tabBarLabelPosition: "below-icon",
 				tabBarInactiveTintColor: colourOf("hint"),
-				tabBarStyle: { height: BAR_HEIGHT + bottom, paddingTop: 2 },
+				tabBarStyle: {
+					height: BAR_HEIGHT + bottom,
+					paddingTop: 2,
+					paddingHorizontal: Math.max(2, (width - COLUMN.maxWidth) / 2),
+				},
 				tabBarLabelStyle: {
 					fontFamily: "OpenSans_600SemiBold",
 					fontWeight: "normal",
-					fontSize: 11,
+					fontSize: width < 360 ? 10 : 11,
 					marginHorizontal: -5,
 					maxWidth: 80,
 				},

@@ -1,5 +1,6 @@
 import { type Branch, plural } from "@branchwell/contract";
 import { type ReactElement, useState } from "react";
+import { StyleSheet } from "react-native";
 
 import { Button } from "../../../components/button.component";
 import { CallButton } from "../../../components/call-button.component";
@@ -90,7 +91,7 @@ export const BranchDetails = ({
 					) : (
 						<Button writes appearance="outline" label="Reactivate" onPress={reactivate} />
 					)}
-					<Button grow writes label="Message branch" onPress={message} />
+					<Button grow writes label="Message branch" style={styles.message} onPress={message} />
 				</Row>
 			</Footer>
 			{deactivating && (
@@ -103,3 +104,7 @@ export const BranchDetails = ({
 		</>
 	);
 };
+
+const styles = StyleSheet.create({
+	message: { paddingHorizontal: 4 },
+});

@@ -74,7 +74,7 @@ export const SettleSheet = ({ onSettled, onClose, ...live }: SettleSheetProps): 
 				control={form.control}
 				name="note"
 				label="Note (optional)"
-				placeholder="Where or how it was handed over"
+				placeholder="Where it was handed over"
 			/>
 		</FormSheet>
 	);

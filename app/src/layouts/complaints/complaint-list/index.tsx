@@ -83,7 +83,7 @@ export const ComplaintList = ({ list, onOpen, onNew }: ComplaintListProps): Reac
 	return (
 		<>
 			<ListControls>
-				<SearchField placeholder="Name, phone or complaint number" onSearch={list.onSearch} />
+				<SearchField placeholder="Name, phone or number" onSearch={list.onSearch} />
 				<ChipStrip
 					label="Status"
 					choices={viewChoices(user)}

@@ -5,7 +5,7 @@ import { Platform, StyleSheet, type TextInputKeyPressEvent } from "react-native"
 
 import { IconButton } from "../../../../components/button.component";
 import { ProblemCallout } from "../../../../components/callout.component";
-import { FieldNotes, NO_FOCUS_RING } from "../../../../components/field.component";
+import { FieldNotes, GROWS_WITH_TEXT, NO_FOCUS_RING } from "../../../../components/field.component";
 import { TOUCH_TARGET } from "../../../../components/look";
 import { Footer } from "../../../../components/screen.component";
 import { Row } from "../../../../components/stack.component";
@@ -15,8 +15,6 @@ import { useTask } from "../../../../store/forms/task.hooks";
 import { useAppDispatch } from "../../../../store/store";
 
 const COUNTER_FROM = LIMITS.text - 200;
-const MAX_LINES = 5;
-const CHARACTERS_PER_LINE = 34;
 
 interface ComposerProps {
 	thread: Thread;
@@ -49,14 +47,8 @@ export const MessageComposer = ({ thread, mention, onSent }: ComposerProps): Rea
 		event.preventDefault();
 		void send();
 	};
-	// A phone grows the field by itself, and its Enter key starts a new line.
-	const lines = text
-		.split("\n")
-		.reduce((count, line) => count + Math.ceil((line.length || 1) / CHARACTERS_PER_LINE), 0);
-	const inBrowser = Platform.OS === "web" && {
-		onKeyPress: sendOnEnter,
-		numberOfLines: Math.min(lines, MAX_LINES),
-	};
+	// On a phone, the Enter key starts a new line.
+	const inBrowser = Platform.OS === "web" && { onKeyPress: sendOnEnter, numberOfLines: 1 };
 
 	return (
 		<Footer>
@@ -69,7 +61,7 @@ export const MessageComposer = ({ thread, mention, onSent }: ComposerProps): Rea
 					value={text}
 					onChangeText={setText}
 					style={styles.input}
-					textStyle={[NO_FOCUS_RING, styles.text]}
+					textStyle={[NO_FOCUS_RING, GROWS_WITH_TEXT, styles.text]}
 					{...inBrowser}
 				/>
 				<IconButton icon="send" look="filled" label="Send" disabled={!body} onPress={() => void send()} />

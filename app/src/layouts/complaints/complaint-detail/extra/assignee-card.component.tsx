@@ -1,5 +1,6 @@
 import { type ComplaintDetail, isAllowed } from "@branchwell/contract";
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import { Avatar } from "../../../../components/avatar.component";
 import { LinkButton } from "../../../../components/button.component";
@@ -34,19 +35,28 @@ export const AssigneeCard = ({
 	}
 	return (
 		<Card role="region" aria-label="Assignee">
-			<Row>
+			<Row wrap style={styles.row}>
 				<Avatar name={assigneeName} />
-				<Stack grow>
+				<Stack style={styles.name}>
 					<Text kind="caption">Assigned to</Text>
-					<Text kind="strong">{assigneeName}</Text>
+					<Text kind="strong" numberOfLines={2}>
+						{assigneeName}
+					</Text>
 				</Stack>
-				{isAllowed("reassign", status, user.role) && (
-					<LinkButton writes label="Reassign" onPress={onAssign} />
-				)}
-				{assigneePhone && assigneeUserId !== user.id ? (
-					<CallButton name={assigneeName} phone={assigneePhone} />
-				) : null}
+				<Row>
+					{isAllowed("reassign", status, user.role) && (
+						<LinkButton writes label="Reassign" onPress={onAssign} />
+					)}
+					{assigneePhone && assigneeUserId !== user.id ? (
+						<CallButton name={assigneeName} phone={assigneePhone} />
+					) : null}
+				</Row>
 			</Row>
 		</Card>
 	);
 };
+
+const styles = StyleSheet.create({
+	row: { justifyContent: "flex-end" },
+	name: { flexGrow: 1, flexBasis: 96 },
+});

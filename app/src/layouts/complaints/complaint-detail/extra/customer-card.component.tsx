@@ -41,19 +41,21 @@ export const CustomerCard = ({ complaint, onOpenThread, onOpenHistory }: Custome
 						/>
 					)}
 				</Row>
-				<Row>
-					<Stack grow>
+				<Row spread wrap>
+					<Stack style={styles.name}>
 						<Text kind="title">{customerName}</Text>
 						<Text selectable>{customerPhone}</Text>
 					</Stack>
-					<IconButton
-						icon="chatbubble"
-						look="tinted"
-						label="Message customer"
-						disabled={busy}
-						onPress={message}
-					/>
-					<CallButton name={customerName} phone={customerPhone} />
+					<Row>
+						<IconButton
+							icon="chatbubble"
+							look="tinted"
+							label="Message customer"
+							disabled={busy}
+							onPress={message}
+						/>
+						<CallButton name={customerName} phone={customerPhone} />
+					</Row>
 				</Row>
 			</Stack>
 			<ListRow
@@ -81,6 +83,7 @@ export const CustomerCard = ({ complaint, onOpenThread, onOpenHistory }: Custome
 };
 
 const styles = StyleSheet.create({
+	name: { maxWidth: "100%" },
 	head: { paddingVertical: 12 },
 	copy: { marginRight: -11 },
 });

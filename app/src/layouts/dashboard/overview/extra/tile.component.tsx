@@ -2,9 +2,9 @@ import { Children, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Card } from "../../../../components/card.component";
-import { COLUMN, GAP, GUTTER } from "../../../../components/look";
+import { GAP, useContentWidth } from "../../../../components/look";
 
-const TILE_PADDING = 12;
+const TILE_PADDING = 11;
 
 interface TileProps {
 	onPress: () => void;
@@ -15,9 +15,8 @@ export const Tile = (card: TileProps): ReactElement => <Card gap={0} style={styl
 
 /** Tiles share a row equally, and take a row each when the widest text, in points, would not fit. */
 export const Tiles = ({ widest, children }: { widest: number; children: ReactNode }): ReactElement => {
-	const { width, fontScale } = useWindowDimensions();
-	const room =
-		(Math.min(width, COLUMN.maxWidth) - 2 * GUTTER + GAP) / Children.count(children) - GAP - TILE_PADDING - 4;
+	const { fontScale } = useWindowDimensions();
+	const room = (useContentWidth() + GAP) / Children.count(children) - GAP - TILE_PADDING - 4;
 	const abreast = widest * fontScale <= room;
 	return (
 		<View style={[styles.tiles, abreast && styles.abreast]}>
@@ -32,5 +31,5 @@ const styles = StyleSheet.create({
 	tiles: { gap: GAP },
 	abreast: { flexDirection: "row" },
 	share: { flex: 1 },
-	tile: { flexGrow: 1, paddingLeft: TILE_PADDING, paddingRight: 2, paddingVertical: 10 },
+	tile: { flexGrow: 1, paddingLeft: TILE_PADDING, paddingRight: 0, paddingVertical: 10 },
 });

@@ -68,7 +68,7 @@ export const SlideCard = ({
 					onChange={(next) => void editSlide({ id, body: { active: next } }).catch(notifyProblem)}
 				/>
 				<Text grow kind="caption" style={styles.state}>
-					{active ? "Shown to customers" : "Hidden"}
+					{active ? "Active" : "Hidden"}
 				</Text>
 				{move("up", onMoveUp)}
 				{move("down", onMoveDown)}
