@@ -1,4 +1,4 @@
-// Draws the app's icons from the one logo: `npx tsx dev/make-icons.ts`.
+// Draws the app's icons from the one logo.
 import sharp from "sharp";
 
 import colours from "../app/src/app/light.json";

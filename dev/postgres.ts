@@ -15,7 +15,7 @@ const localHost = (): string =>
 	"localhost";
 
 /** The address of another database on the server that DATABASE_URL names. */
-export const databaseUrl = (name: string): string =>
+const databaseUrl = (name: string): string =>
 	(DATABASE_URL || `postgresql://?host=${localHost()}`).replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`);
 
 export const onServer = async <Result>(work: (db: Database) => Promise<Result>): Promise<Result> => {

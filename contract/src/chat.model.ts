@@ -71,7 +71,6 @@ export const messageRangeSchema = z.object({
 	after: z.coerce.number().pipe(seqSchema).optional(),
 	before: z.coerce.number().pipe(seqSchema).optional(),
 });
-export type MessageRange = z.infer<typeof messageRangeSchema>;
 
 export const messageQuerySchema = pageQuerySchema.extend(messageRangeSchema.shape);
 export type MessageQuery = z.infer<typeof messageQuerySchema>;

@@ -35,7 +35,7 @@ export const complaintEditSchema = z.strictObject({ ...customerDetailsSchema.par
 export type ComplaintEdit = z.infer<typeof complaintEditSchema>;
 
 export const completionSchema = paymentSchema.extend({ note: optionalNoteSchema });
-export const cancellationSchema = z.object({ reason: reasonSchema, note: optionalNoteSchema });
+const cancellationSchema = z.object({ reason: reasonSchema, note: optionalNoteSchema });
 
 export const transitionSchema = z.discriminatedUnion(
 	"status",

@@ -1,28 +1,11 @@
 import { AxeBuilder } from "@axe-core/playwright";
-import getPort from "get-port";
 
-import { dropDatabase, throwAwayName } from "../../dev/postgres";
 import { SAMPLE_PASSWORD } from "../../dev/sample/cast";
-import { buildDevServer } from "../../dev/server";
+import { withSampleServer } from "../../dev/temporary-server";
 import { touristOf, TOURS } from "../support/tours";
-import { expect, test as base, WEB_APP } from "./fixtures";
+import { expect, test as base } from "./fixtures";
 
-const test = base.extend({
-	serverUrl: async ({}, provide) => {
-		const [database, port] = [throwAwayName(), await getPort()];
-		const url = `http://127.0.0.1:${port}`;
-		const server = await buildDevServer({
-			database,
-			publicUrl: url,
-			webAppUrl: url,
-			allowedOrigins: [],
-			webAppRoot: WEB_APP,
-		});
-		await provide(await server.listen({ host: "127.0.0.1", port }));
-		await server.close();
-		await dropDatabase(database);
-	},
-});
+const test = base.extend({ serverUrl: ({}, provide) => withSampleServer(provide) });
 
 test("axe finds nothing serious on any screen or sheet, light or dark", async ({ phoneFor }) => {
 	test.slow();

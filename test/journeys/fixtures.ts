@@ -8,7 +8,7 @@ import { withStaff } from "../support/records";
 
 export { expect };
 
-export const WEB_APP = resolve("app/dist/web");
+const WEB_APP = resolve("app/dist/web");
 
 /** Puts the page's calls and socket behind a switch. The app's own files still load, as they do on a phone. */
 const signalOf = async (page) => {

@@ -2,7 +2,7 @@ import { once } from "node:events";
 
 import WebSocket from "ws";
 
-export const socketUrl = (url, token) => `${url.replace("http", "ws")}/ws?token=${token}`;
+const socketUrl = (url, token) => `${url.replace("http", "ws")}/ws?token=${token}`;
 
 /** A raw socket that keeps every frame it receives. */
 export const openSocket = async (url, person) => {

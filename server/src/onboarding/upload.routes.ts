@@ -1,6 +1,6 @@
 import { idParamsSchema, uploadSchema } from "@branchwell/contract";
 import multipart from "@fastify/multipart";
-import type { FastifyError, FastifyRequest } from "fastify";
+import type { FastifyRequest } from "fastify";
 
 import { invalidField, Refusal } from "../platform/errors";
 import type { Routes } from "../platform/routes";
@@ -8,16 +8,17 @@ import { readImage, storeImage } from "./images";
 
 const MAX_MEGABYTES = 10;
 
+const refuseMalformed = (): never => {
+	throw invalidField("file", "Send the image as the multipart field named file");
+};
+
 const uploadedBytes = async (request: Pick<FastifyRequest, "file">): Promise<Buffer> => {
-	const bytes = await request
-		.file()
-		.then((file) => file?.toBuffer())
-		.catch((error: FastifyError) => {
-			if (error.statusCode === 413)
-				throw new Refusal(413, "too_large", `Use an image of at most ${MAX_MEGABYTES} MB`);
-		});
-	if (!bytes?.length) throw invalidField("file", "Send the image as the multipart field named file");
-	return bytes;
+	const part =
+		(await request.file({ throwFileSizeLimit: false }).catch(refuseMalformed)) ?? refuseMalformed();
+	const bytes = await part.toBuffer().catch(refuseMalformed);
+	// The library's own check misses a file that is cut off between two chunks.
+	if (part.file.truncated) throw new Refusal(413, "too_large", `Use an image of at most ${MAX_MEGABYTES} MB`);
+	return bytes.length > 0 ? bytes : refuseMalformed();
 };
 
 export const uploadRoutes: Routes = async (server, services) => {

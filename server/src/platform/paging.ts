@@ -5,7 +5,7 @@ import * as z from "zod";
 import { invalidField } from "./errors";
 
 export const instantKey = z.iso.datetime({ precision: 3 }).refine((instant) => instant >= "0001");
-export const nameKey = text(LIMITS.name);
+const nameKey = text(LIMITS.name);
 
 /** A list's order: one column, with the id breaking ties so that no row is skipped or repeated. */
 export interface Ordering<Row> {

@@ -24,7 +24,7 @@ const CHANGES: Topic[] = ["complaints", "cash"];
 
 type ComplaintParams = Omit<Filters<ComplaintQuery>, "status"> & { status?: string };
 
-export type ComplaintChange =
+type ComplaintChange =
 	| ({ action: "transition" } & WriteTo<Transition>)
 	| ({ action: "reassign" } & WriteTo<Reassignment>)
 	| ({ action: "payment" } & WriteTo<PaymentCorrection>)

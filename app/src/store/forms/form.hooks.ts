@@ -78,7 +78,7 @@ interface DraftFormOptions<Typed, Valid> extends FormOptions<Typed, Valid, Attem
 	version?: number;
 }
 
-export interface DraftForm<Typed extends FieldValues> extends Form<Typed> {
+interface DraftForm<Typed extends FieldValues> extends Form<Typed> {
 	/** Set when the form opened with earlier, unsaved text. */
 	discardDraft: (() => void) | undefined;
 }

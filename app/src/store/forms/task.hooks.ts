@@ -2,7 +2,7 @@ import { useCallback, useState } from "react";
 
 import { type Problem, toProblem } from "../../services/problem.model";
 
-export interface Task {
+interface Task {
 	/** Resolves with the problem if there was one, and never rejects. */
 	run: (work: () => Promise<unknown>) => Promise<Problem | undefined>;
 	busy: boolean;

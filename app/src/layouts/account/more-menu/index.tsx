@@ -5,7 +5,7 @@ import { ListRow } from "../../../components/list-row.component";
 import { Body } from "../../../components/screen.component";
 import { useUser } from "../../../store/session/session.hooks";
 
-export type MoreDestination = "PendingCash" | "Revenue" | "Users" | "Slides" | "Account";
+type MoreDestination = "PendingCash" | "Revenue" | "Users" | "Slides" | "Account";
 
 export const MoreMenu = ({ onOpen }: { onOpen: (destination: MoreDestination) => void }): ReactElement => {
 	const user = useUser();

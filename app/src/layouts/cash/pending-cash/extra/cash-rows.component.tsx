@@ -13,7 +13,7 @@ import { Touchable } from "../../../../components/touchable.component";
 import { useFormat, useUser } from "../../../../store/session/session.hooks";
 
 /** A holder's card is cut into rows, so that one with a thousand entries is as light as any. */
-export type CashRow = { id: string; holder: CashHolder; entry?: CashEntry };
+type CashRow = { id: string; holder: CashHolder; entry?: CashEntry };
 
 export const toCashRows = (holders: CashHolder[]): CashRow[] =>
 	holders.flatMap((holder) => [
@@ -21,7 +21,7 @@ export const toCashRows = (holders: CashHolder[]): CashRow[] =>
 		...holder.entries.map((entry) => ({ id: entry.complaintId, holder, entry })),
 	]);
 
-export interface CashSelection {
+interface CashSelection {
 	ids: ReadonlySet<string>;
 	change: (entries: CashEntry[], selected: boolean) => void;
 }
