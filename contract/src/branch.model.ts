@@ -38,6 +38,7 @@ export const newBranchSchema = z.object({
 	phone: phoneSchema,
 	managerUserId: chosenId("Choose a manager").nullish(),
 	revenueSharePercent: typedPercentSchema,
+	status: branchStatusSchema.optional(),
 });
 export type NewBranch = z.infer<typeof newBranchSchema>;
 
@@ -48,7 +49,6 @@ export const shareMonthSchema = z
 export const branchEditSchema = z
 	.strictObject({
 		...newBranchSchema.shape,
-		status: branchStatusSchema,
 		/** The first month of the percent sent with it. This month, unless an earlier one is given. */
 		shareFromMonth: shareMonthSchema,
 	})

@@ -37,6 +37,7 @@ export const userFieldsSchema = z.object({
 	phone: optionalPhoneSchema,
 	role: roleSchema,
 	branchId: chosenId("Choose a branch").nullish(),
+	active: z.boolean().optional(),
 });
 
 export const newUserSchema = userFieldsSchema.refine(({ role, branchId }) => role === "admin" || branchId, {
@@ -45,7 +46,7 @@ export const newUserSchema = userFieldsSchema.refine(({ role, branchId }) => rol
 });
 export type NewUser = z.infer<typeof newUserSchema>;
 
-export const userEditSchema = z.strictObject({ ...userFieldsSchema.shape, active: z.boolean() }).partial();
+export const userEditSchema = z.strictObject(userFieldsSchema.shape).partial();
 export type UserEdit = z.infer<typeof userEditSchema>;
 
 export const userProfileSchema = userSchema.extend({

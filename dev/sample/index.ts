@@ -71,7 +71,7 @@ export const addSampleCompany = (outer: Services, log: FastifyBaseLogger): Promi
 		const as: Stage["as"] = (user, time) => ({
 			...services,
 			log,
-			mailer: { send: async () => undefined },
+
 			clock: { now: () => new Date(time) },
 			actor: { ...user, sessionId: "", accessExpiresAt: "" },
 		});

@@ -1,6 +1,3 @@
-import cors from "@fastify/cors";
-import helmet from "@fastify/helmet";
-import websocket from "@fastify/websocket";
 import { fastify, type FastifyServerOptions, LogController } from "fastify";
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 
@@ -21,6 +18,7 @@ import { replyWithError } from "./platform/error-handler";
 import { notFound } from "./platform/errors";
 import { healthRoutes } from "./platform/health.routes";
 import { keepHouse } from "./platform/housekeeping";
+import { applyHttpPolicy } from "./platform/http-policy";
 import type { Routes, Server } from "./platform/routes";
 import { webAppRoutes } from "./platform/web-app.routes";
 import { revenueRoutes } from "./revenue/revenue.routes";
@@ -50,13 +48,12 @@ interface ServerOptions {
 }
 
 export const buildServer = (services: Services, { logger, webAppRoot }: ServerOptions): Server => {
-	const { settings, clock } = services;
 	const server: Server = fastify({
 		logger,
 		// Addresses carry socket tokens, customer links and searched names.
 		logController: new LogController({ disableRequestLogging: true }),
 		bodyLimit: 100_000,
-		trustProxy: settings.trustedProxies,
+		trustProxy: services.settings.trustedProxies,
 		frameworkErrors: replyWithError,
 	});
 	server.setValidatorCompiler(validatorCompiler);
@@ -66,33 +63,7 @@ export const buildServer = (services: Services, { logger, webAppRoot }: ServerOp
 		throw notFound("Address");
 	});
 
-	void server.register(cors, {
-		origin: settings.allowedOrigins,
-		methods: ["GET", "POST", "PUT", "PATCH", "DELETE"],
-		exposedHeaders: ["Date", "Content-Disposition"],
-		maxAge: 3600,
-	});
-	void server.register(helmet, {
-		contentSecurityPolicy: {
-			// The app reads a chosen slide image back from a blob before uploading it.
-			directives: {
-				connectSrc: ["'self'", "blob:"],
-				imgSrc: ["'self'", "data:", "blob:"],
-				upgradeInsecureRequests: null,
-			},
-		},
-	});
-	server.addHook("onRequest", (_request, reply, done) => {
-		// The app sets its clock by the date, so that a wrong phone clock changes no age or "today".
-		void reply.headers({ date: clock.now().toUTCString(), "cache-control": "no-store" });
-		done();
-	});
-	void server.register(websocket, { options: { maxPayload: 32_000 } });
-	server.addHook("onResponse", (_request, _reply, done) => {
-		// During a shutdown, a finished call's keep-alive connection would otherwise hold the process.
-		if (!server.server.listening) server.server.closeIdleConnections();
-		done();
-	});
+	applyHttpPolicy(server, services);
 	guardRoutes(server, services);
 	keepHouse(server, services);
 

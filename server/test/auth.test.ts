@@ -66,7 +66,7 @@ describe("signing in", () => {
 		const company = await emptyCompany();
 		const { accessToken, refreshToken } = await device(company).session();
 		const [user] = await company.db.selectFrom("users").selectAll().execute();
-		const sessions = await company.db.selectFrom("sessions").selectAll().execute();
+		const sessions = await company.db.selectFrom("tokenPairs").selectAll().execute();
 
 		expect(user.passwordHash).toMatch(/^\$argon2id\$v=19\$m=19456,t=2/);
 		expect(sessions.flatMap(Object.values).join()).not.toMatch(new RegExp(`${accessToken}|${refreshToken}`));
@@ -102,12 +102,22 @@ describe("tokens", () => {
 		expect((await phone.refresh(second)).status).toBe(200);
 	});
 
-	test("signing out ends this sign-in alone, even once its access token has expired", async () => {
+	test("a refresh that arrives after its own retry signs nobody out", async () => {
+		const phone = device(await emptyCompany());
+		const first = await phone.session();
+		const kept = (await phone.refresh(first)).body;
+		const overtaken = (await phone.refresh(first)).body;
+
+		expect([await phone.status(kept), await phone.status(overtaken)]).toEqual([200, 401]);
+	});
+
+	test("signing out ends this sign-in alone, even with an expired token whose renewal was lost", async () => {
 		const company = await emptyCompany();
 		const phone = device(company);
 		const [mine, other] = [await phone.session(), await phone.session()];
 		company.clock.advance(HOUR);
-		await phone.as(mine).post("/auth/logout");
+		await phone.refresh(mine);
+		await phone.as(mine).post("/auth/logout", undefined, { "content-type": "application/json" });
 
 		expect((await phone.refresh(mine)).status).toBe(401);
 		expect((await phone.refresh(other)).status).toBe(200);
@@ -145,6 +155,7 @@ test("a locked-out admin is recovered, but a staff member is not promoted that w
 	const company = await staffedCompany();
 	const phone = device(company);
 	const before = await phone.session();
+	await times(11, () => phone.login(FIRST_ADMIN.email, "a wrong guess"));
 	await saveAdmin(company.services, { ...FIRST_ADMIN, password: "recovered password" });
 
 	expect(await phone.status(before)).toBe(401);

@@ -39,6 +39,18 @@ describe("pending cash", () => {
 		});
 	});
 
+	test("is never given to someone who has left the branch", async () => {
+		const { admin, sam, kim, harbour, completedJob } = await staffedCompany();
+		const job = await completedJob(kim, "80.00", "card");
+		await admin.patch(`/users/${kim.id}`, { branchId: harbour.id });
+
+		expect((await correct(admin, job, { paymentMethod: "cash" })).body.fields).toHaveProperty(
+			"collectedByUserId",
+		);
+		await correct(admin, job, { paymentMethod: "cash", collectedByUserId: sam.id });
+		expect(await holdings(admin)).toEqual(["Sam Staff 80.00"]);
+	});
+
 	test("puts the oldest debt first, but a staff member's own before that", async () => {
 		const { admin, sam, kim, hal, harbour, clock, completedJob } = await staffedCompany();
 		for (const person of [hal, sam, kim]) {

@@ -133,8 +133,9 @@ describe("a socket", () => {
 		expect(company.samPhone.received("message.new")).toEqual([]);
 	});
 
-	test("needs a live token", async () => {
-		const { connect, clock, samPhone, threadId, admin } = await chattingCompany();
+	test("needs the right address and a live token", async () => {
+		const { connect, clock, samPhone, threadId, admin, url } = await chattingCompany();
+		await expect(openSocket(`${url}/c`, admin)).rejects.toThrow("404");
 		await expect(connect({ token: async () => "forged" })).rejects.toThrow("401");
 		clock.advance(HOUR);
 		samPhone.emit("message.send", { threadId, clientId: crypto.randomUUID(), body: "Too late" });

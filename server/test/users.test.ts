@@ -17,8 +17,10 @@ const companyWithRelay = async () => {
 
 describe("invitations", () => {
 	test("go by SMTP, say where to sign in, and last 72 hours", async () => {
-		const { admin, relay, login, mailedPassword, clock, url } = await companyWithRelay();
-		const user = await admin.post("/users", SAM);
+		const { admin, relay, login, mailedPassword, clock, url, signIn } = await companyWithRelay();
+		const invite = () => admin.post("/users", SAM, { "idempotency-key": "once" });
+		const user = await invite();
+		expect(await invite()).toEqual(user);
 
 		expect(user).toMatchObject({ email: "sam@example.com", invitation: "sent" });
 		expect(JSON.stringify(user)).not.toContain(mailedPassword());
@@ -29,7 +31,13 @@ describe("invitations", () => {
 		expect(await admin.call("POST", "/users", { ...SAM, email: " sam@example.com " })).toMatchObject(
 			refusal(409, "email_taken"),
 		);
-		clock.advance(72 * HOUR);
+		clock.advance(71.9 * HOUR);
+		const sam = await signIn(user.email, mailedPassword());
+		clock.advance(0.1 * HOUR);
+		const change = { currentPassword: mailedPassword(), newPassword: PASSWORD };
+		expect(await sam.call("POST", "/auth/change-password", change)).toMatchObject(
+			refusal(400, "password_expired"),
+		);
 		expect(await login(mailedPassword())).toMatchObject(refusal(401, "password_expired"));
 	});
 
@@ -68,6 +76,24 @@ describe("invitations", () => {
 		expect((await logComplaint((await addBranch("North")).id)).number).toBe("C-000001");
 		for (const answer of relay.held) answer(new Error("Gave up"));
 		expect(await Promise.all(invitations)).toMatchObject(Array(12).fill({ invitation: "not_sent" }));
+	});
+
+	test("a slow mail to a mistyped address cannot open the corrected account", async () => {
+		const { admin, relay, login, mailedPassword } = await companyWithRelay();
+		relay.mode = "hang";
+		const creating = admin.post("/users", { ...SAM, email: "stranger@example.com" });
+		await expect.poll(() => relay.held).toHaveLength(1);
+		await admin.patch(`/users/${(await admin.all("/users?q=stranger"))[0].id}`, { email: SAM.email });
+		relay.held[0]();
+
+		expect((await creating).invitation).toBe("not_sent");
+		expect((await login(mailedPassword())).status).toBe(401);
+	});
+
+	test("a user who is made disabled gets none", async () => {
+		const { admin, relay } = await companyWithRelay();
+		expect((await admin.post("/users", { ...SAM, active: false })).active).toBe(false);
+		expect(relay.mails).toEqual([]);
 	});
 
 	test("correcting a mistyped address cancels the password that went there", async () => {

@@ -6,6 +6,7 @@ import { onServer } from "../../dev/postgres";
 import { expectBalancedBooks } from "../../server/test/books";
 import { refusal } from "../support/api";
 import { CUSTOMER } from "../support/records";
+import { openSocket } from "../support/socket";
 import { deployedCompany, headlessApp } from "./fixtures";
 
 const JOBS_EACH = 15;
@@ -94,6 +95,8 @@ test("SIGTERM finishes the call under way, then ends the process cleanly", async
 		assignedJob,
 	} = await deployedCompany(1);
 	const job = await assignedJob(sam);
+	// A phone that has gone out of range, and so answers nothing.
+	(await openSocket(server.url, sam)).raw.pause();
 	const blocker = await db.startTransaction().execute();
 	await blocker.selectFrom("complaints").select("id").forUpdate().execute();
 	const underWay = sam.post(`/complaints/${job.id}/transition`, { status: "in_progress" });

@@ -5,7 +5,7 @@ import { type Context, inTransaction } from "../platform/context";
 import { invalidField, type Refusal } from "../platform/errors";
 import { getUser } from "../users/user-queries";
 import { guessIsRight } from "./guesses";
-import { hashPassword } from "./passwords";
+import { hashPassword, TEMPORARY_PASSWORD_EXPIRED } from "./passwords";
 import { endSessionsOf } from "./sessions";
 
 const wrongCurrent = (): Refusal =>
@@ -17,6 +17,8 @@ export const changePassword = async (
 	source: string,
 ): Promise<User> => {
 	const { actor } = context;
+	if (actor.invitation === "expired")
+		throw invalidField("currentPassword", TEMPORARY_PASSWORD_EXPIRED, "password_expired");
 	const current = await context.db
 		.selectFrom("users")
 		.select("passwordHash")

@@ -1,5 +1,6 @@
 import { joinThreads } from "../chat/membership";
 import { inTransaction, type Store } from "../platform/context";
+import { forgetGuesses } from "./guesses";
 import { hashPassword } from "./passwords";
 import { endSessionsOf } from "./sessions";
 
@@ -26,6 +27,7 @@ export const saveAdmin = async (services: Store, admin: Admin): Promise<void> =>
 				`${email} belongs to a staff member. Use another address, then change their role in the app.`,
 			);
 		}
+		await forgetGuesses(db, email);
 		if (existing) {
 			await db.updateTable("users").set(access).where("id", "=", existing.id).execute();
 			await endSessionsOf(transaction, existing.id);

@@ -3,6 +3,7 @@ import { addMinutes, differenceInMinutes } from "date-fns";
 import { sql } from "kysely";
 
 import type { Services } from "../platform/context";
+import type { Database } from "../platform/database";
 import { Refusal } from "../platform/errors";
 import { passwordMatches } from "./passwords";
 
@@ -46,4 +47,9 @@ export const guessIsRight = async (
 	if (!(await passwordMatches(passwordHash, password))) return false;
 	await db.deleteFrom("passwordGuesses").where("email", "=", email).where("source", "=", source).execute();
 	return true;
+};
+
+/** For when an account is given a new password: whoever was locked out can use it at once. */
+export const forgetGuesses = async (db: Database, email: string): Promise<void> => {
+	await db.deleteFrom("passwordGuesses").where("email", "=", email).execute();
 };

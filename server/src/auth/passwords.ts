@@ -23,3 +23,6 @@ const LEGIBLE = "abcdefghjkmnpqrstuvwxyz23456789";
 
 export const temporaryPassword = (): string =>
 	Array.from({ length: 14 }, () => LEGIBLE[randomInt(LEGIBLE.length)]).join("");
+
+export const TEMPORARY_PASSWORD_EXPIRED =
+	"This temporary password has expired. Ask your administrator for a new one";

@@ -4,6 +4,7 @@ import { inTransaction, type Services } from "../platform/context";
 import { accountDisabled, Refusal } from "../platform/errors";
 import { selectUsers } from "../users/user-queries";
 import { guessIsRight } from "./guesses";
+import { TEMPORARY_PASSWORD_EXPIRED } from "./passwords";
 import { startSession } from "./sessions";
 
 const incorrect = (): Refusal => new Refusal(401, "invalid_credentials", "Incorrect email or password");
@@ -30,11 +31,7 @@ export const signIn = async (
 			.executeTakeFirstOrThrow(incorrect);
 		if (!user.active) throw accountDisabled(403);
 		if (user.invitation === "expired") {
-			throw new Refusal(
-				401,
-				"password_expired",
-				"This temporary password has expired. Ask your administrator for a new one",
-			);
+			throw new Refusal(401, "password_expired", TEMPORARY_PASSWORD_EXPIRED);
 		}
 		return { ...(await startSession(transaction, user.id)), user, company: services.settings.company };
 	});

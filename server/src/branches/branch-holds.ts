@@ -17,16 +17,17 @@ export const holdActiveBranch = async (db: Database, branchId: string): Promise<
 };
 
 /** `field` is the input that named the person. */
-export const holdActiveStaff = async (
+export const holdStaff = async (
 	db: Database,
 	branchId: string,
 	userId: string,
 	field: string,
+	{ evenIfDisabled = false } = {},
 ): Promise<void> => {
 	await db
 		.selectFrom("users")
 		.select("id")
-		.where((row) => row.and({ id: userId, branchId, active: true }))
+		.where((row) => row.and({ id: userId, branchId, ...(!evenIfDisabled && { active: true }) }))
 		.forShare()
 		.executeTakeFirstOrThrow(() => invalidField(field, "Choose an active staff member of this branch"));
 };

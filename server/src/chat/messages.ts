@@ -18,7 +18,7 @@ import { getThread, MESSAGE_COLUMNS } from "./thread-queries";
 type Stored = Pick<Message, "id" | "seq" | "sentAt">;
 
 interface Sender {
-	/** Null for the customer, whose message reopens a resolved thread. */
+	/** Null for the customer. */
 	userId: string | null;
 	name: string;
 	mayWrite: Expression<SqlBool>;
@@ -35,7 +35,7 @@ const append = async (
 			update threads set
 				last_seq = last_seq + 1,
 				last_message_at = greatest(last_message_at, ${clock.now()}),
-				status = ${sender.userId ? sql`status` : sql`'open'`}
+				status = 'open'
 			where id = ${threadId} and ${sender.mayWrite} and not exists (select from messages where client_id = ${clientId})
 			returning id, last_seq, last_message_at, ${notification({ kind: "message", clientId })}::text
 		)

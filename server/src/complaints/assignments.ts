@@ -1,6 +1,6 @@
 import type { Complaint, ComplaintDetail, Reassignment } from "@branchwell/contract";
 
-import { holdActiveBranch, holdActiveStaff } from "../branches/branch-holds";
+import { holdActiveBranch, holdStaff } from "../branches/branch-holds";
 import type { Context } from "../platform/context";
 import type { Database } from "../platform/database";
 import { invalidField } from "../platform/errors";
@@ -19,7 +19,7 @@ export const decideAssignment = async (
 		if (!isNew) throw invalidField("assigneeUserId", "Choose who takes over the job");
 		return { kind: "reassigned", fields: { branchId }, note };
 	}
-	await holdActiveStaff(db, branchId, assigneeUserId, "assigneeUserId");
+	await holdStaff(db, branchId, assigneeUserId, "assigneeUserId");
 	return isNew
 		? { kind: "status", fields: { branchId, assigneeUserId, status: "assigned", assignedAt: now }, note }
 		: { kind: "reassigned", fields: { branchId, assigneeUserId }, note };

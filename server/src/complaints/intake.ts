@@ -1,6 +1,6 @@
 import type { ComplaintDetail, ComplaintEdit, NewComplaint } from "@branchwell/contract";
 
-import { holdActiveBranch, holdActiveStaff } from "../branches/branch-holds";
+import { holdActiveBranch, holdStaff } from "../branches/branch-holds";
 import { announceChange } from "../platform/announce";
 import { type Context, inTransaction } from "../platform/context";
 import { changeComplaint } from "./change-complaint";
@@ -15,7 +15,7 @@ export const logComplaint = (
 		const { db, clock } = context;
 		// Checked before the insert, so that a refused complaint uses up no number.
 		await holdActiveBranch(db, fields.branchId);
-		if (assigneeUserId) await holdActiveStaff(db, fields.branchId, assigneeUserId, "assigneeUserId");
+		if (assigneeUserId) await holdStaff(db, fields.branchId, assigneeUserId, "assigneeUserId");
 
 		const now = clock.now();
 		const { id } = await db

@@ -1,6 +1,6 @@
 import type { Complaint, ComplaintDetail, Payment, PaymentCorrection } from "@branchwell/contract";
 
-import { holdActiveStaff } from "../branches/branch-holds";
+import { holdStaff } from "../branches/branch-holds";
 import type { Context } from "../platform/context";
 import type { Database } from "../platform/database";
 import { conflict } from "../platform/errors";
@@ -16,13 +16,14 @@ export const paymentFields = async (
 	const paymentMethod = payment.paymentMethod ?? complaint.paymentMethod;
 	if (paymentMethod !== "cash") return { chargedAmount, paymentMethod, collectedByUserId: null };
 
-	const { assigneeUserId, collectedByUserId: holder } = complaint;
-	const named = payment.collectedByUserId;
-	// The assignee and the present holder may have been disabled since they took the cash.
-	if (named && named !== assigneeUserId && named !== holder) {
-		await holdActiveStaff(db, complaint.branchId, named, "collectedByUserId");
+	const collectedByUserId =
+		payment.collectedByUserId ?? complaint.collectedByUserId ?? complaint.assigneeUserId;
+	if (collectedByUserId && collectedByUserId !== complaint.collectedByUserId) {
+		// The assignee may have been disabled since they took the cash.
+		const evenIfDisabled = collectedByUserId === complaint.assigneeUserId;
+		await holdStaff(db, complaint.branchId, collectedByUserId, "collectedByUserId", { evenIfDisabled });
 	}
-	return { chargedAmount, paymentMethod, collectedByUserId: named ?? holder ?? assigneeUserId };
+	return { chargedAmount, paymentMethod, collectedByUserId };
 };
 
 export const correctPayment = (

@@ -1,8 +1,8 @@
+import { Socket } from "node:net";
 import { userInfo } from "node:os";
 
 import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely";
 import pg from "pg";
-import Cursor from "pg-cursor";
 
 import type { Tables } from "./tables";
 
@@ -19,8 +19,21 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 // A lost connection fails its query and leaves the pool; an unheard error event would end the process.
 const ignoreLostConnection = (): void => undefined;
 
-export const openDatabase = (connectionString: string): Database => {
+// Longer than the ten seconds after which the pool closes an idle connection by itself.
+const SILENCE_MS = 12_000;
+
+/** For serving calls: gives up on a connection that has gone silent, as after a failover. */
+export const IMPATIENT: pg.PoolConfig = {
+	idle_in_transaction_session_timeout: SILENCE_MS,
+	stream: () => {
+		const socket = new Socket();
+		return socket.setTimeout(SILENCE_MS, () => socket.destroy());
+	},
+};
+
+export const openDatabase = (connectionString: string, limits?: pg.PoolConfig): Database => {
 	const pool = new pg.Pool({
+		...limits,
 		connectionString,
 		connectionTimeoutMillis: 5000,
 		// Compiling a plan takes longer than running any of our queries.
@@ -29,7 +42,7 @@ export const openDatabase = (connectionString: string): Database => {
 	pool.on("error", ignoreLostConnection);
 	pool.on("connect", (client) => client.on("error", ignoreLostConnection));
 	return new Kysely<Tables>({
-		dialect: new PostgresDialect({ pool, cursor: Cursor }),
+		dialect: new PostgresDialect({ pool }),
 		plugins: [new CamelCasePlugin()],
 	});
 };

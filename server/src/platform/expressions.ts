@@ -9,7 +9,7 @@ export const branchName = <Name extends string | null = string>(idColumn: string
 
 /** An instant in its wire form, for rows that PostgreSQL nests as JSON. */
 export const isoInstant = (column: string): RawBuilder<string> =>
-	sql<string>`to_char(${sql.ref(column)}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+	sql<string>`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
 /** A search of a small table that ignores case and accents, and takes every character literally. */
 export const containsText = (column: string, term: string): RawBuilder<SqlBool> =>

@@ -22,7 +22,7 @@ const clearExpired = async ({ db, clock }: Services): Promise<void> => {
 			)
 		-- A disabled person's sign-ins stay a while, so that their phone can learn why it is refused.
 		delete from sessions using users
-		where users.id = user_id and refresh_expires_at < ${now} and (active or refresh_expires_at < ${longAgo})
+		where users.id = user_id and expires_at < ${now} and (active or expires_at < ${longAgo})
 	`.execute(db);
 };
 

@@ -63,6 +63,19 @@ export const fetchPage = async <Db, Table extends keyof Db, Row extends { id: st
 	page: PageQuery,
 ): Promise<Page<Row>> => toPage<Row>(await seek(query, ordering, page).execute(), ordering.keyOf, page.limit);
 
+export async function* everyRow<Db, Table extends keyof Db, Row extends { id: string }>(
+	query: SelectQueryBuilder<Db, Table, Row>,
+	ordering: Ordering<NoInfer<Row>>,
+	limit: number,
+): AsyncGenerator<Row> {
+	let cursor: string | undefined;
+	do {
+		const page = await fetchPage(query, ordering, { limit, cursor });
+		yield* page.items;
+		cursor = page.nextCursor ?? undefined;
+	} while (cursor);
+}
+
 export const byName = (table: string): Ordering<{ name: string }> => ({
 	column: `${table}.name`,
 	idColumn: `${table}.id`,

@@ -14,6 +14,9 @@ import { type Expression, sql, type SqlBool } from "kysely";
 
 import type { Services } from "./context";
 
+// TZDate calculates through the host's zone, and can be an hour out near that zone's own clock changes.
+process.env.TZ = "UTC";
+
 type Calendar = Pick<Services, "clock" | "settings">;
 
 /** Whole company days: `from` and `to` are both included, `end` is the midnight after `to`. */

@@ -5,6 +5,8 @@ import { stringify } from "csv-stringify";
 import { sql } from "kysely";
 
 import type { Context } from "../platform/context";
+import { branchName, userName } from "../platform/expressions";
+import { everyRow, instantKey, type Ordering } from "../platform/paging";
 import type { Period } from "../platform/periods";
 import { inScope } from "../platform/scope";
 import { completedWithin } from "./figures";
@@ -24,8 +26,17 @@ const COLUMNS = [
 	"Cash receipt",
 ] as const;
 
-const ROWS_PER_FETCH = 500;
+const ROWS_PER_FETCH = 1000;
 
+const BY_COMPLETION: Ordering<{ completedAt: string | null }> = {
+	column: "completedAt",
+	idColumn: "complaints.id",
+	direction: "asc",
+	key: instantKey,
+	keyOf: (row) => row.completedAt ?? "",
+};
+
+// Page by page, so that a slow download holds no database connection.
 async function* exportRows(
 	{ db, actor, settings }: Context,
 	period: Period,
@@ -34,28 +45,25 @@ async function* exportRows(
 	const { timeZone, currency } = settings.company;
 	const complaints = db
 		.selectFrom("complaints")
-		.innerJoin("branches", "branches.id", "complaints.branchId")
-		.innerJoin("users as assignee", "assignee.id", "assigneeUserId")
-		.leftJoin("users as collector", "collector.id", "collectedByUserId")
-		.leftJoin("settlements", "settlements.id", "settlementId")
 		.select([
+			"id",
+			"completedAt",
 			"complaints.number",
 			sql<string>`to_char(completed_at at time zone ${timeZone}, 'YYYY-MM-DD HH24:MI')`.as("completed"),
-			"branches.code",
-			"branches.name as branch",
+			sql<string>`(select code from branches where id = branch_id)`.as("code"),
+			branchName("complaints.branchId").as("branch"),
 			"customerName",
 			"category",
-			"assignee.name as assignee",
+			userName("complaints.assigneeUserId").as("assignee"),
 			"paymentMethod",
 			"chargedAmount",
-			"collector.name as collector",
-			"settlements.number as receipt",
+			userName<string | null>("complaints.collectedByUserId").as("collector"),
+			sql<string | null>`(select number from settlements where id = settlement_id)`.as("receipt"),
 		])
 		.where(completedWithin(period))
-		.where(inScope(actor, "complaints.branchId", branchId))
-		.orderBy("completedAt");
+		.where(inScope(actor, "complaints.branchId", branchId));
 
-	for await (const row of complaints.stream(ROWS_PER_FETCH)) {
+	for await (const row of everyRow(complaints, BY_COMPLETION, ROWS_PER_FETCH)) {
 		yield {
 			Complaint: row.number,
 			Completed: row.completed,

@@ -6,29 +6,24 @@ import { announceChange } from "../platform/announce";
 import { type Context, inTransaction } from "../platform/context";
 import { refuseBreach } from "../platform/database";
 import { alreadyTaken } from "../platform/errors";
-import { sendTemporaryPassword } from "./invitations";
 import { getUser } from "./user-queries";
 
 export const refuseTakenEmail = refuseBreach("users_email_unique", () =>
 	alreadyTaken("email", "Another user has this email address"),
 );
 
-export const createUser = async (context: Context, input: NewUser): Promise<User> => {
-	const branchId = input.role === "staff" ? (input.branchId ?? null) : null;
-	const user = await inTransaction(context, async (transaction) => {
-		const { db, clock } = transaction;
+export const createUser = (outer: Context, input: NewUser): Promise<User> =>
+	inTransaction(outer, async (context) => {
+		const { db, clock } = context;
+		const branchId = input.role === "staff" ? (input.branchId ?? null) : null;
 		if (branchId) await holdActiveBranch(db, branchId);
 		const created = await db
 			.insertInto("users")
 			.values({ ...input, branchId, createdAt: clock.now() })
-			.returning(["id", "name", "email", "role", "branchId"])
+			.returning(["id", "role", "branchId"])
 			.executeTakeFirstOrThrow()
 			.catch(refuseTakenEmail);
-		await joinThreads(transaction, created);
+		await joinThreads(context, created);
 		await announceChange(db, branchId, { topics: ["users"] });
-		return created;
+		return getUser(context, created.id);
 	});
-	// Outside the transaction: a slow relay must hold no lock, and a failed one must leave the user.
-	await sendTemporaryPassword(context, user);
-	return getUser(context, user.id);
-};

@@ -1,6 +1,7 @@
 import type { User } from "@branchwell/contract";
 import { addHours } from "date-fns";
 
+import { forgetGuesses } from "../auth/guesses";
 import { hashPassword, temporaryPassword } from "../auth/passwords";
 import { endSessionsOf } from "../auth/sessions";
 import { announceChange } from "../platform/announce";
@@ -30,7 +31,7 @@ const invitationMail = ({ company, webAppUrl }: Settings, user: Invitee, passwor
 });
 
 /** Mails a temporary password, and says whether the relay took it. If it did not, nothing changes. */
-export const sendTemporaryPassword = async (context: Context, user: Invitee): Promise<boolean> => {
+const sendTemporaryPassword = async (context: Context, user: Invitee): Promise<boolean> => {
 	const password = temporaryPassword();
 	const passwordHash = await hashPassword(password);
 	try {
@@ -40,15 +41,26 @@ export const sendTemporaryPassword = async (context: Context, user: Invitee): Pr
 		return false;
 	}
 	await inTransaction(context, async (transaction) => {
-		await transaction.db
+		const { numUpdatedRows } = await transaction.db
 			.updateTable("users")
 			.set({ passwordHash, passwordExpiresAt: addHours(context.clock.now(), VALID_HOURS) })
 			.where("id", "=", user.id)
-			.execute();
+			// The address may have been corrected while the relay was taking the mail.
+			.where("email", "=", user.email)
+			.executeTakeFirst();
+		if (numUpdatedRows === 0n) return;
+		await forgetGuesses(transaction.db, user.email);
 		await endSessionsOf(transaction, user.id);
 		await announceChange(transaction.db, null, { topics: ["users"] });
 	});
 	return true;
+};
+
+/** Follows the user's creation, outside its transaction: a slow relay holds no lock, and a failed one leaves the user. */
+export const inviteNewUser = async (context: Context, id: string): Promise<User> => {
+	const user = await getUser(context, id);
+	if (user.active && user.invitation === "not_sent") await sendTemporaryPassword(context, user);
+	return getUser(context, id);
 };
 
 export const sendNewPassword = async (context: Context, id: string): Promise<User> => {

@@ -8,10 +8,11 @@ import {
 	userSchema,
 } from "@branchwell/contract";
 
+import { writeOnce } from "../platform/idempotency";
 import type { Routes } from "../platform/routes";
 import { createUser } from "./create-user";
 import { editUser } from "./edit-user";
-import { sendNewPassword } from "./invitations";
+import { inviteNewUser, sendNewPassword } from "./invitations";
 import { getProfile } from "./user-profile";
 import { listUsers } from "./user-queries";
 
@@ -35,7 +36,10 @@ export const userRoutes: Routes = (server) => {
 				response: { 201: userSchema },
 			},
 		},
-		async ({ context, body }, reply) => reply.status(201).send(await createUser(context, body)),
+		async (request, reply) => {
+			const { id } = await writeOnce(request, (context) => createUser(context, request.body));
+			return reply.status(201).send(await inviteNewUser(request.context, id));
+		},
 	);
 
 	server.get(

@@ -53,13 +53,18 @@ alter table branches add foreign key (manager_user_id) references users;
 create table sessions (
 	id uuid primary key default gen_random_uuid(),
 	user_id uuid not null references users,
-	access_hash bytea not null unique,
-	access_expires_at timestamptz(3) not null,
-	refresh_hash bytea not null unique,
-	refresh_expires_at timestamptz(3) not null,
-	previous_refresh_hash bytea unique
+	expires_at timestamptz(3) not null
 );
 create index sessions_by_user on sessions (user_id);
+
+create table token_pairs (
+	access_hash bytea primary key,
+	access_expires_at timestamptz(3) not null,
+	refresh_hash bytea not null unique,
+	session_id uuid not null references sessions on delete cascade,
+	used boolean not null default false
+);
+create index token_pairs_by_session on token_pairs (session_id);
 
 create table password_guesses (
 	email text not null,

@@ -29,14 +29,13 @@ export interface AccountTables {
 		passwordExpiresAt: Instant | null;
 		createdAt: Instant;
 	};
-	sessions: {
-		id: Generated<string>;
-		userId: string;
+	sessions: { id: Generated<string>; userId: string; expiresAt: Instant };
+	tokenPairs: {
 		accessHash: Buffer;
 		accessExpiresAt: Instant;
 		refreshHash: Buffer;
-		refreshExpiresAt: Instant;
-		previousRefreshHash: Buffer | null;
+		sessionId: string;
+		used: Generated<boolean>;
 	};
 	passwordGuesses: { email: string; source: string; count: number; expiresAt: Instant };
 	idempotencyKeys: {
