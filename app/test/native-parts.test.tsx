@@ -92,6 +92,20 @@ test("a screen clears the notch and the home bar, calls the customer, and Back c
 	expect(await find("Cancel job")).toBeOnTheScreen();
 });
 
+test("on iOS, a menu's action waits until its sheet has gone", async () => {
+	await launch(ADMIN);
+	await openTab(/^Complaints/);
+	await tap(/C-000002/);
+	await tap("More actions");
+	await tap("Move to another branch");
+	if (Platform.OS === "ios") {
+		expect(screen.queryByText("Reassign C-000002")).toBeNull();
+		act(screen.UNSAFE_getByType(Modal).props.onDismiss);
+	}
+
+	expect(await find(/Sam Staff/, "radio")).toBeChecked();
+});
+
 test("the system's date picker sets a custom period, and the export goes to the share sheet", async () => {
 	const { requestsTo } = await launch(ADMIN);
 	const picked = new Date(2026, 11, 24, 23, 59);

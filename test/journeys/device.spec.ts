@@ -1,6 +1,6 @@
 import { DAY, HOUR } from "../support/company";
 import { CUSTOMER, PASSWORD } from "../support/records";
-import { expect, NO_SIGNAL, savedOn, test } from "./fixtures";
+import { expect, holdNextReply, NO_SIGNAL, savedOn, test } from "./fixtures";
 
 const EXPIRING = { patchySignal: true, failing: /ERR_INTERNET_DISCONNECTED|401/ };
 
@@ -51,15 +51,7 @@ test("an expired sign-in returns to Sign-in, and then to the form with its text"
 test("one user's slow call, draft and queued message never reach the next", async ({ company, phoneFor }) => {
 	await company.logComplaint(company.harbour.id, { customerName: "Harbour Secret" });
 	const phone = await phoneFor(company.admin, EXPIRING);
-	const slowCall = new Promise((resolve) => {
-		void phone.page.route(
-			"**/complaints?*",
-			async (route) => resolve({ route, response: await route.fetch() }),
-			{ times: 1 },
-		);
-	});
-	await phone.open("Complaints");
-	const { route, response } = await slowCall;
+	const release = await holdNextReply(phone, "**/complaints?*", () => phone.open("Complaints"));
 	await phone.open("Chats", /^North/);
 	await phone.signal.lose();
 	await phone.fill({ Message: "From the admin" });
@@ -71,7 +63,7 @@ test("one user's slow call, draft and queued message never reach the next", asyn
 
 	await phone.signIn(company.sam.email);
 	await phone.open("Complaints");
-	await route.fulfill({ response });
+	await release();
 	await expect(phone.text("No open complaints")).toBeVisible();
 	await phone.open("Chats", /^Head office/);
 	await expect(phone.field("Message")).toBeEmpty();

@@ -95,3 +95,13 @@ export const loseNextReply = ({ page }, url) =>
 		},
 		{ times: 1 },
 	);
+
+/** The server takes the call that `act` makes. Its reply waits for the function that this gives. */
+export const holdNextReply = async ({ page }, url, act) => {
+	let taken;
+	const held = new Promise((resolve) => (taken = resolve));
+	await page.route(url, async (route) => taken({ route, response: await route.fetch() }), { times: 1 });
+	await act();
+	const { route, response } = await held;
+	return () => route.fulfill({ response });
+};

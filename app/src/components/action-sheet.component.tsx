@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { IconButton } from "./button.component";
 import type { IconName } from "./icon.component";
@@ -24,13 +24,15 @@ interface ActionSheetProps extends Omit<SheetProps, "children"> {
 export const ActionSheet = ({ actions, ...sheet }: ActionSheetProps): ReactElement => {
 	const offline = useIsOffline();
 	const offered = actions.filter((action) => action !== false);
-	const choose = (action: Action): void => {
+	const [chosen, setChosen] = useState<Action>();
+	const carryOut = (action: Action): void => {
 		sheet.onClose();
-		// iOS cannot present the next sheet until this one has gone.
-		requestAnimationFrame(() => action.onPress());
+		action.onPress();
 	};
+	// iOS cannot present the next sheet until this one has gone.
+	const choose = Platform.OS === "ios" ? setChosen : carryOut;
 	return (
-		<Sheet {...sheet}>
+		<Sheet {...sheet} visible={!chosen} onDismiss={() => chosen && carryOut(chosen)}>
 			<View>
 				{offered.map((action) => (
 					<ListRow

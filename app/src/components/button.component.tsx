@@ -1,5 +1,6 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { Button as EvaButton } from "@ui-kitten/components";
-import type { ReactElement } from "react";
+import { type ReactElement, type ReactNode, use } from "react";
 import {
 	ActivityIndicator,
 	type StyleProp,
@@ -8,8 +9,8 @@ import {
 	type TextProps,
 	type ViewStyle,
 } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Accessory } from "./accessory.component";
 import { Icon, type IconName } from "./icon.component";
 import { type Colour, GUTTER, TOUCH_TARGET, useColours } from "./look";
 import { useIsOffline } from "./offline.component";
@@ -29,6 +30,9 @@ export interface ButtonProps {
 	grow?: boolean;
 	style?: StyleProp<ViewStyle>;
 }
+
+// UI Kitten overwrites a bare element's style, and remounts a render function's result, losing a tap under way.
+const Accessory = ({ children }: { children: ReactNode }): ReactNode => children;
 
 /** UI Kitten hands it the style. */
 const ButtonLabel = ({ style, ...props }: TextProps): ReactElement => (
@@ -81,7 +85,10 @@ export const LinkButton = (props: ButtonProps): ReactElement => (
 
 export const FloatingButton = (props: Pick<ButtonProps, "label" | "onPress">): ReactElement => {
 	const boxShadow = `0 4px 12px ${useColours()("scrim")}40`;
-	return <Button icon="add" style={[styles.floating, { boxShadow }]} {...props} />;
+	// A tab bar, where there is one, already clears the home bar.
+	const { bottom } = useSafeAreaInsets();
+	const marginBottom = use(BottomTabBarHeightContext) === undefined ? bottom : 0;
+	return <Button icon="add" style={[styles.floating, { boxShadow, marginBottom }]} {...props} />;
 };
 
 const ICON_LOOKS: Record<"plain" | "tinted" | "filled", { colour: Colour; ground?: Colour }> = {

@@ -1,19 +1,13 @@
-import { Input, type InputProps, StyleService, useStyleSheet } from "@ui-kitten/components";
-import { type ReactElement, type ReactNode, type Ref, useState } from "react";
-import { Platform, View } from "react-native";
+import { StyleService, useStyleSheet } from "@ui-kitten/components";
+import { type ReactElement, type ReactNode, useState } from "react";
+import { View } from "react-native";
 
-import { Accessory } from "./accessory.component";
 import { Icon, type IconName } from "./icon.component";
+import { InputBox, type InputBoxProps } from "./input-box.component";
 import { GUTTER } from "./look";
 import { Row } from "./stack.component";
 import { Text } from "./text.component";
 import { Touchable } from "./touchable.component";
-
-/** The browser's own focus ring would sit inside the field's border, which already shows the focus. */
-export const NO_FOCUS_RING = { outlineWidth: 0, outlineStyle: "solid", minWidth: 0 } as const;
-
-/** A phone grows a field of several lines by itself. */
-export const GROWS_WITH_TEXT = Platform.select<object>({ web: { fieldSizing: "content" } });
 
 interface Notes {
 	error?: string;
@@ -65,38 +59,21 @@ export const FieldFrame = ({ label, focused, children, ...notes }: FieldFramePro
 	);
 };
 
-export interface FieldProps extends Notes, Omit<InputProps, "label"> {
+export interface FieldProps extends Notes, InputBoxProps {
 	label: string;
-	prefix?: string;
-	end?: ReactElement;
-	ref?: Ref<Input>;
 }
 
-export const Field = ({ label, error, hint, counter, prefix, end, ...props }: FieldProps): ReactElement => {
+export const Field = ({ label, error, hint, counter, style, ...props }: FieldProps): ReactElement => {
 	const [focused, setFocused] = useState(false);
-	const start = prefix ? (
-		<Text kind="message" colour="hint" style={themedStyles.prefix}>
-			{prefix}
-		</Text>
-	) : undefined;
 	return (
 		<FieldFrame label={label} focused={focused} error={error} hint={hint} counter={counter}>
-			<Input
+			<InputBox
 				aria-label={label}
-				aria-invalid={Boolean(error)}
-				size="large"
-				status={error ? "danger" : "basic"}
-				accessoryLeft={<Accessory>{start}</Accessory>}
-				accessoryRight={<Accessory>{end}</Accessory>}
+				invalid={Boolean(error)}
+				style={[themedStyles.text, props.multiline && themedStyles.multiline, style]}
 				onFocus={() => setFocused(true)}
 				onBlur={() => setFocused(false)}
 				{...props}
-				textStyle={[
-					NO_FOCUS_RING,
-					themedStyles.text,
-					props.multiline && [themedStyles.multiline, GROWS_WITH_TEXT],
-					props.textStyle,
-				]}
 			/>
 		</FieldFrame>
 	);
@@ -145,9 +122,9 @@ const themedStyles = StyleService.create({
 		pointerEvents: "none",
 	},
 	notes: { paddingHorizontal: 4, paddingTop: 4, alignItems: "flex-start" },
-	prefix: { marginLeft: 8, flexShrink: 0 },
-	text: { paddingVertical: 0 },
-	multiline: { minHeight: 66, maxHeight: 154, textAlignVertical: "top" },
+
+	text: { minHeight: 50 },
+	multiline: { minHeight: 94, maxHeight: 182, paddingVertical: 14, textAlignVertical: "top" },
 	value: { fontSize: 16 },
 	button: {
 		minHeight: 52,

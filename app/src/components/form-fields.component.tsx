@@ -35,13 +35,15 @@ export const TextField = <Values extends FieldValues>({
 	const {
 		field: { ref, value, onChange },
 		fieldState,
+		formState: { isSubmitting },
 	} = useController({ control, name });
 	const text: string = value;
 	return (
 		<Field
 			ref={ref}
 			value={text}
-			onChangeText={(typed) => onChange(tidy ? tidy(typed) : typed)}
+			// What is being saved holds still, or the rest would vanish when the form closes.
+			onChangeText={(typed) => isSubmitting || onChange(tidy ? tidy(typed) : typed)}
 			error={fieldState.error?.message}
 			counter={limit ? `${text.length}/${limit}` : undefined}
 			autoComplete="off"
@@ -125,6 +127,6 @@ export const SwitchField = <Values extends FieldValues>({
 };
 
 const styles = StyleSheet.create({
-	reveal: { marginVertical: -10, marginRight: -4 },
+	reveal: { marginRight: -12 },
 	groupLabel: { paddingHorizontal: 4 },
 });

@@ -1,14 +1,13 @@
 import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
-import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
 import { Button } from "./button.component";
 import { Callout, ProblemCallout } from "./callout.component";
 import { Card } from "./card.component";
 import { GAP, GUTTER } from "./look";
 import { OfflineReason } from "./offline.component";
-import { Footer } from "./screen.component";
+import { StickyFooter } from "./screen.component";
 import { Sheet, type SheetProps } from "./sheet.component";
 
 interface FormProps {
@@ -44,7 +43,7 @@ const DraftNotice = ({ form }: Pick<FormProps, "form">): ReactNode =>
 /** A form that fills a screen. The focused field and the button both stay above the keyboard. */
 export const FormPage = ({ children, ...props }: FormProps): ReactElement => {
 	const [footerHeight, setFooterHeight] = useState(0);
-	const { bottom } = useSafeAreaInsets();
+
 	return (
 		<>
 			<KeyboardAwareScrollView
@@ -55,14 +54,12 @@ export const FormPage = ({ children, ...props }: FormProps): ReactElement => {
 				<DraftNotice form={props.form} />
 				<Card gap={12}>{children}</Card>
 			</KeyboardAwareScrollView>
-			<KeyboardStickyView
-				offset={{ opened: bottom }}
+			<StickyFooter
+				writes={!props.local}
 				onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
 			>
-				<Footer writes={!props.local}>
-					<Submit {...props} />
-				</Footer>
-			</KeyboardStickyView>
+				<Submit {...props} />
+			</StickyFooter>
 		</>
 	);
 };

@@ -78,7 +78,7 @@ const retryOf = ({ refresh }: Loadable<unknown>): ButtonProps => ({
 /** Why there is nothing to show yet: loading, offline or an error. */
 export const NotLoaded = ({ source }: { source: Loadable<unknown> }): ReactElement => {
 	const { problem } = source;
-	if (useIsOffline() || problem?.code === "offline") {
+	if (useIsOffline()) {
 		return (
 			<Prompt
 				icon="cloud-offline-outline"
@@ -111,9 +111,9 @@ export const NotLoaded = ({ source }: { source: Loadable<unknown> }): ReactEleme
 
 /** Says so when what is shown could not be brought up to date. Offline, the banner does that. */
 export const StaleWarning = ({ source }: { source: Loadable<unknown> }): ReactNode =>
+	!useIsOffline() &&
 	source.data !== undefined &&
-	source.problem &&
-	source.problem.code !== "offline" && (
+	source.problem && (
 		<Callout
 			tone="warning"
 			message="This could not be updated, and may be out of date."

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import { type ReactElement, type ReactNode, useEffect, useState } from "react";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import debounce from "lodash.debounce";
+import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from "react";
+import { ActivityIndicator, Platform, StyleSheet, View } from "react-native";
 
 import { type Loadable, NotLoaded, Prompt, type PromptProps, StaleWarning } from "./load-states.component";
 import { GAP, GUTTER, useColours } from "./look";
@@ -10,6 +11,8 @@ import { Text } from "./text.component";
 
 // At the very top a new row slides in; anywhere else the rows in view stay where they are.
 const KEEP_POSITION = { autoscrollToTopThreshold: 1 };
+
+const STILL_FINGER_MS = 2000;
 
 interface PagedSource extends Loadable<unknown> {
 	hasMore?: boolean;
@@ -43,6 +46,12 @@ export const PagedList = <Item extends { id: string }>({
 	const refreshControl = usePullToRefresh(source.refresh);
 	const [underFinger, setUnderFinger] = useState<Item[]>();
 	const release = (): void => setUnderFinger(undefined);
+	// A browser reports no end to a touch whose row has gone meanwhile.
+	const releaseSoon = useMemo(() => debounce(() => setUnderFinger(undefined), STILL_FINGER_MS), []);
+	const hold = (): void => {
+		if (items.length > 0) setUnderFinger(items);
+		releaseSoon();
+	};
 
 	// Remembered, because a page cannot be fetched while a live update is refetching the others.
 	const [endSeenAt, setEndSeenAt] = useState<number>();
@@ -52,7 +61,7 @@ export const PagedList = <Item extends { id: string }>({
 	}, [needsPage, loadMore]);
 
 	return (
-		<Stack grow onTouchStart={() => setUnderFinger(items)} onTouchEnd={release} onTouchCancel={release}>
+		<Stack grow onTouchStart={hold} onTouchMove={releaseSoon} onTouchEnd={release} onTouchCancel={release}>
 			<FlashList
 				data={underFinger ?? items}
 				keyExtractor={(item) => item.id}
@@ -81,6 +90,7 @@ export const PagedList = <Item extends { id: string }>({
 				maintainVisibleContentPosition={KEEP_POSITION}
 				refreshControl={refreshControl}
 				keyboardShouldPersistTaps="handled"
+				keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
 				contentContainerStyle={styles.content}
 			/>
 		</Stack>
@@ -95,8 +105,8 @@ export const ListControls = ({ children }: { children: ReactNode }): ReactElemen
 );
 
 const styles = StyleSheet.create({
-	// The last row clears the floating button.
-	content: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 84 },
+	// The last row clears the floating button and the home bar.
+	content: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 120 },
 	controls: { paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 4 },
 	spaced: { paddingBottom: GAP },
 	footer: { alignItems: "center", padding: GAP },

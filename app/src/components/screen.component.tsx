@@ -1,6 +1,7 @@
 import { StyleService, useStyleSheet } from "@ui-kitten/components";
 import { type ReactElement, type ReactNode, use } from "react";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { ScrollView, useWindowDimensions, View, type ViewProps } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "./button.component";
@@ -104,15 +105,25 @@ interface FooterProps {
 /** Holds a screen's primary action, clear of the home bar. */
 export const Footer = ({ children, writes }: FooterProps): ReactElement => {
 	const styles = useStyleSheet(themedStyles);
-	const { width } = useWindowDimensions();
+	const overhang = Math.min(0, (COLUMN.maxWidth - useWindowDimensions().width) / 2);
 	return (
 		<Stack gap={8} style={[styles.footer, { paddingBottom: useSafeAreaInsets().bottom + 12 }]}>
-			<View style={[styles.footerGround, { width, marginLeft: -width / 2 }]} />
+			<View style={[styles.footerGround, { left: overhang, right: overhang }]} />
 			{children}
 			{writes && <OfflineReason />}
 		</Stack>
 	);
 };
+
+/** A footer that rides on the keyboard. */
+export const StickyFooter = ({
+	onLayout,
+	...footer
+}: FooterProps & Pick<ViewProps, "onLayout">): ReactElement => (
+	<KeyboardStickyView offset={{ opened: useSafeAreaInsets().bottom }} onLayout={onLayout}>
+		<Footer {...footer} />
+	</KeyboardStickyView>
+);
 
 const themedStyles = StyleService.create({
 	screen: { flex: 1, overflow: "hidden", backgroundColor: "colour-ground" },
@@ -128,7 +139,7 @@ const themedStyles = StyleService.create({
 		position: "absolute",
 		top: 0,
 		bottom: 0,
-		left: "50%",
+
 		borderTopWidth: 1,
 		borderColor: "colour-line",
 		backgroundColor: "colour-card",

@@ -1,12 +1,11 @@
 import { LIMITS } from "@branchwell/contract";
-import { Input, StyleService, useStyleSheet } from "@ui-kitten/components";
+import { StyleService, useStyleSheet } from "@ui-kitten/components";
 import debounce from "lodash.debounce";
 import { type ReactElement, useEffect, useMemo, useState } from "react";
 
-import { Accessory } from "./accessory.component";
 import { IconButton } from "./button.component";
-import { NO_FOCUS_RING } from "./field.component";
 import { Icon } from "./icon.component";
+import { InputBox } from "./input-box.component";
 
 const TYPING_PAUSE_MS = 250;
 
@@ -21,7 +20,7 @@ interface SearchFieldProps {
 export const SearchField = ({ onSearch, ...props }: SearchFieldProps): ReactElement => {
 	const styles = useStyleSheet(themedStyles);
 	const [text, setText] = useState("");
-	const [focused, setFocused] = useState(false);
+
 	const search = useMemo(() => debounce(onSearch, TYPING_PAUSE_MS), [onSearch]);
 	// A search that is no longer shown must not go on filtering.
 	useEffect(
@@ -38,7 +37,7 @@ export const SearchField = ({ onSearch, ...props }: SearchFieldProps): ReactElem
 		if (!typed) search.flush();
 	};
 	return (
-		<Input
+		<InputBox
 			role="searchbox"
 			aria-label="Search"
 			inputMode="search"
@@ -47,21 +46,12 @@ export const SearchField = ({ onSearch, ...props }: SearchFieldProps): ReactElem
 			maxLength={LIMITS.name}
 			value={text}
 			onChangeText={change}
-			onFocus={() => setFocused(true)}
-			onBlur={() => setFocused(false)}
-			style={!focused && styles.resting}
-			textStyle={NO_FOCUS_RING}
-			accessoryLeft={
-				<Accessory>
-					<Icon name="search" colour="hint" />
-				</Accessory>
-			}
-			accessoryRight={
-				<Accessory>
-					{text ? (
-						<IconButton icon="close" label="Clear search" style={styles.clear} onPress={() => change("")} />
-					) : null}
-				</Accessory>
+			boxStyle={styles.box}
+			start={<Icon name="search" colour="hint" />}
+			end={
+				text ? (
+					<IconButton icon="close" label="Clear search" style={styles.clear} onPress={() => change("")} />
+				) : null
 			}
 			{...props}
 		/>
@@ -84,6 +74,6 @@ export const SearchToggle = ({
 );
 
 const themedStyles = StyleService.create({
-	resting: { borderColor: "colour-line" },
-	clear: { marginVertical: -8, marginRight: -8 },
+	box: { borderColor: "colour-line" },
+	clear: { marginVertical: -1, marginRight: -14 },
 });

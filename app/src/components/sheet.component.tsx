@@ -4,15 +4,17 @@ import BottomSheet, {
 	type BottomSheetBackgroundProps,
 	BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
+import { useIsFocused } from "@react-navigation/native";
 import { StyleService, useStyleSheet } from "@ui-kitten/components";
-import { createContext, type ReactElement, type ReactNode, use, useEffect, useState } from "react";
-import { Modal, Platform, useWindowDimensions, View } from "react-native";
+import { type ReactElement, type ReactNode, use, useEffect, useState } from "react";
+import { Modal, type ModalProps, Platform, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "./button.component";
 import { GUTTER } from "./look";
+import { SheetContext } from "./sheet.context";
 import { Row, Stack } from "./stack.component";
 import { Text } from "./text.component";
 
@@ -38,9 +40,6 @@ const Background = ({ style }: BottomSheetBackgroundProps): ReactElement => (
 
 const Handle = (): ReactElement => <View style={useStyleSheet(themedStyles).handle} />;
 
-/** Lets a sheet tell the one beneath that it is covered. Only a phone works that out by itself. */
-const CoverContext = createContext<((covered: boolean) => void) | undefined>(undefined);
-
 export interface SheetProps {
 	title: string;
 	subtitle?: string;
@@ -49,17 +48,33 @@ export interface SheetProps {
 }
 
 /** Open for as long as it is mounted. The Modal brings Android's Back, Escape and the focus trap. */
-export const Sheet = ({ title, subtitle, onClose, children }: SheetProps): ReactElement => {
+export const Sheet = ({
+	title,
+	subtitle,
+	onClose,
+	children,
+	visible = true,
+	onDismiss,
+}: SheetProps & Pick<ModalProps, "visible" | "onDismiss">): ReactElement => {
 	const insets = useSafeAreaInsets();
 	const [covered, setCovered] = useState(false);
-	const coverParent = use(CoverContext);
+	const [isSettled, setSettled] = useState(false);
+	const [room, setRoom] = useState<number>();
+	const coverParent = use(SheetContext).cover;
 	useEffect(() => {
 		coverParent?.(true);
 		return () => coverParent?.(false);
 	}, [coverParent]);
+	// The browser's Back can leave the screen beneath while the sheet is open.
+	const isFocused = useIsFocused();
+	useEffect(() => {
+		if (!isFocused) onClose();
+	}, [isFocused, onClose]);
 	const marginHorizontal = Math.max(0, (useWindowDimensions().width - MAX_WIDTH) / 2);
 	return (
 		<Modal
+			visible={visible}
+			onDismiss={onDismiss}
 			transparent
 			statusBarTranslucent
 			navigationBarTranslucent
@@ -69,7 +84,10 @@ export const Sheet = ({ title, subtitle, onClose, children }: SheetProps): React
 			onRequestClose={onClose}
 		>
 			<KeyboardAvoidingView behavior="padding" style={themedStyles.fill}>
-				<GestureHandlerRootView style={themedStyles.fill}>
+				<GestureHandlerRootView
+					style={themedStyles.fill}
+					onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+				>
 					<BottomSheet
 						// Otherwise its container clips, and a browser scrolls that to reach a field that takes the focus.
 						detached
@@ -80,7 +98,9 @@ export const Sheet = ({ title, subtitle, onClose, children }: SheetProps): React
 						accessibilityRole={null}
 						accessibilityLabel={null}
 						animationConfigs={MOTION}
-						topInset={insets.top + GUTTER}
+						// Short of the very top, where the library would stop following the keyboard.
+						maxDynamicContentSize={room && room - insets.top - GUTTER}
+						onChange={() => setSettled(true)}
 						backdropComponent={Backdrop}
 						backgroundComponent={Background}
 						handleComponent={Handle}
@@ -98,7 +118,7 @@ export const Sheet = ({ title, subtitle, onClose, children }: SheetProps): React
 									</Stack>
 									<IconButton icon="close" label="Close" style={themedStyles.close} onPress={onClose} />
 								</Row>
-								<CoverContext value={setCovered}>{children}</CoverContext>
+								<SheetContext value={{ isSettled, cover: setCovered }}>{children}</SheetContext>
 							</Stack>
 						</BottomSheetScrollView>
 					</BottomSheet>

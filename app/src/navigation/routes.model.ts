@@ -24,10 +24,10 @@ export type StackRoutes = {
 	Complaint: OneRecord;
 	NewComplaint: undefined;
 	EditComplaint: OneRecord;
-	PendingCash: (ListFilters & { show?: "pending" | "settled" }) | undefined;
+	PendingCash: (ListFilters & { cash?: "pending" | "settled" }) | undefined;
 	Receipt: OneRecord;
 	Revenue: ListFilters | undefined;
-	Thread: OneRecord & { mention?: string };
+	Thread: OneRecord;
 	Announcement: undefined;
 	Branch: OneRecord;
 	NewBranch: undefined;

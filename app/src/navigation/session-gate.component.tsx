@@ -1,5 +1,6 @@
 import { DefaultTheme, type InitialState, NavigationContainer, type Theme } from "@react-navigation/native";
 import { type ReactElement, useEffect, useRef, useState } from "react";
+import { ErrorBoundary } from "react-error-boundary";
 import { useColorScheme } from "react-native";
 import { Provider } from "react-redux";
 
@@ -7,6 +8,7 @@ import { useColours } from "../components/look";
 import { OfflineContext } from "../components/offline.component";
 import { FirstPasswordScene } from "../scenes/account/first-password.component";
 import { SignInScene } from "../scenes/account/sign-in.component";
+import { CrashScene } from "../scenes/crash.component";
 import { useOfflineNotice } from "../store/live/live.hooks";
 import { rightsOf } from "../store/session/saved-cache";
 import { useUser } from "../store/session/session.hooks";
@@ -22,6 +24,8 @@ interface LastVisit {
 	visitor: string;
 	state: InitialState | undefined;
 }
+
+const NOWHERE: LastVisit = { visitor: "", state: undefined };
 
 const useNavigationTheme = (): Theme => {
 	const colourOf = useColours();
@@ -71,7 +75,7 @@ export const SessionGate = ({ session }: { session: Session }): ReactElement => 
 	const lastVisit = useRef<LastVisit>(undefined);
 	const signedOutByChoice = !session.workspace && session.byChoice;
 	useEffect(() => {
-		if (signedOutByChoice) lastVisit.current = { visitor: "", state: undefined };
+		if (signedOutByChoice) lastVisit.current = NOWHERE;
 	}, [signedOutByChoice]);
 
 	if (!session.workspace) return <SignInScene reason={session.reason} />;
@@ -80,7 +84,9 @@ export const SessionGate = ({ session }: { session: Session }): ReactElement => 
 		lastVisit.current && (lastVisit.current.visitor === visitor ? lastVisit.current.state : HOME);
 	return (
 		<Provider key={session.workspace.id} store={session.workspace.store}>
-			<SignedIn startFor={startFor} onVisit={(visit) => (lastVisit.current = visit)} />
+			<ErrorBoundary FallbackComponent={CrashScene} onReset={() => (lastVisit.current = NOWHERE)}>
+				<SignedIn startFor={startFor} onVisit={(visit) => (lastVisit.current = visit)} />
+			</ErrorBoundary>
 		</Provider>
 	);
 };

@@ -16,14 +16,15 @@ interface Links {
 /** Where taps on the records that many screens show lead. The functions never change, so rows need no redraw. */
 export const useLinks = (): Links => {
 	const navigation = useNavigation<SceneProps<"Tabs">["navigation"]>();
-	return useMemo<Links>(
-		() => ({
-			complaint: (id) => navigation.push("Complaint", { id }),
-			complaints: (filters) => navigation.push("FilteredComplaints", filters),
-			jobsOf: ({ id, name }) => navigation.push("FilteredComplaints", { personId: id, personName: name }),
-			thread: (id) => navigation.push("Thread", { id }),
-			receipt: (id) => navigation.push("Receipt", { id }),
-		}),
-		[navigation],
-	);
+	return useMemo<Links>(() => {
+		// A double tap, or a reply that comes after the user has moved on, opens nothing more.
+		const push: typeof navigation.push = (...target) => navigation.isFocused() && navigation.push(...target);
+		return {
+			complaint: (id) => push("Complaint", { id }),
+			complaints: (filters) => push("FilteredComplaints", filters),
+			jobsOf: ({ id, name }) => push("FilteredComplaints", { personId: id, personName: name }),
+			thread: (id) => push("Thread", { id }),
+			receipt: (id) => push("Receipt", { id }),
+		};
+	}, [navigation]);
 };

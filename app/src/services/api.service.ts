@@ -26,7 +26,9 @@ interface ApiEvents {
 	unreachable: () => void;
 }
 
-const createHttp = ({ http }: AppServices): AxiosInstance => create({ timeout: TIMEOUT_MS, ...http });
+const createHttp = ({ http }: AppServices): AxiosInstance =>
+	// A maintenance page that comes with status 200 must fail, not pass for data.
+	create({ timeout: TIMEOUT_MS, responseType: "json", transitional: { silentJSONParsing: false }, ...http });
 
 export const requestSignIn = async (services: AppServices, credentials: Credentials): Promise<SignIn> =>
 	(await createHttp(services).post<SignIn>("/auth/login", credentials)).data;

@@ -5,6 +5,13 @@ const HOUR = 60 * MINUTE;
 const DAY = 24 * HOUR;
 const MONTHS = ["Jan", "Feb", "Mar", "Apr", "May", "Jun", "Jul", "Aug", "Sep", "Oct", "Nov", "Dec"];
 
+// Older phones know these zones only by their former names, which work everywhere.
+const FORMER_ZONE_NAMES: Record<string, string> = {
+	"Europe/Kyiv": "Europe/Kiev",
+	"America/Nuuk": "America/Godthab",
+	"Pacific/Kanton": "Pacific/Enderbury",
+};
+
 type Instant = string | number;
 
 export const monthLabel = (date: string): string =>
@@ -21,9 +28,10 @@ export class Format {
 	readonly today: string;
 
 	constructor(
-		{ currency, timeZone }: Company,
+		{ currency, timeZone: zoneName }: Company,
 		readonly now: number,
 	) {
+		const timeZone = FORMER_ZONE_NAMES[zoneName] ?? zoneName;
 		this.currency = new Intl.NumberFormat("en", {
 			style: "currency",
 			currency,

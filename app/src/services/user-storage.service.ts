@@ -24,8 +24,11 @@ export class UserStorage {
 		);
 	}
 
-	write(shelf: Shelf, name: string, value: unknown): Promise<void> {
-		return this.services.deviceStorage.setItem(this.keyOf(shelf, name), JSON.stringify(value));
+	/** On a full device, the cache gives way to what the user has written. */
+	async write(shelf: Shelf, name: string, value: unknown): Promise<void> {
+		const put = (): Promise<void> =>
+			this.services.deviceStorage.setItem(this.keyOf(shelf, name), JSON.stringify(value));
+		await put().catch(() => this.clear("cache").then(put));
 	}
 
 	remove(shelf: Shelf, name: string): Promise<void> {

@@ -37,8 +37,8 @@ const reducer = combineSlices(
 
 export type State = ReturnType<typeof reducer>;
 export type Thunk<Result = void> = ThunkAction<Result, State, Tools, UnknownAction>;
-type Dispatch = ThunkDispatch<State, Tools, UnknownAction>;
-export type Store = EnhancedStore<State> & { dispatch: Dispatch };
+export type AppDispatch = ThunkDispatch<State, Tools, UnknownAction>;
+export type Store = EnhancedStore<State> & { dispatch: AppDispatch };
 
 export const createStore = (tools: Tools, preloadedState: Partial<State>): Store =>
 	configureStore({
@@ -52,5 +52,5 @@ export const createStore = (tools: Tools, preloadedState: Partial<State>): Store
 			),
 	});
 
-export const useAppDispatch = useDispatch.withTypes<Dispatch>();
+export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<State>();

@@ -16,7 +16,7 @@ export const EditBranchScene = ({ route, navigation }: SceneProps<"EditBranch">)
 	return (
 		<Screen title="Edit branch" subtitle={source.data?.name} onBack={navigation.goBack}>
 			{source.data ? (
-				<BranchForm branch={source.data} onSaved={navigation.goBack} />
+				<BranchForm branch={source.data} onSaved={() => navigation.popTo("Branch", route.params)} />
 			) : (
 				<Placeholder source={source} />
 			)}

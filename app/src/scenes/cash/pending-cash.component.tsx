@@ -16,7 +16,7 @@ import { useLinks } from "../links.hooks";
 const SEGMENTS = choicesFrom({ pending: "Pending", settled: "Settled" });
 
 export const PendingCashScene = ({ route, navigation }: SceneProps<"PendingCash">): ReactElement => {
-	const { show = "pending", ...filters } = route.params ?? {};
+	const { cash: show = "pending", ...filters } = route.params ?? {};
 	const links = useLinks();
 	const { branchName } = useUser();
 	const [searching, setSearching] = useState(false);
@@ -26,12 +26,12 @@ export const PendingCashScene = ({ route, navigation }: SceneProps<"PendingCash"
 			label="Show"
 			choices={SEGMENTS}
 			value={show}
-			onChange={(chosen) => navigation.setParams({ show: chosen })}
+			onChange={(chosen) => navigation.setParams({ cash: chosen })}
 		/>
 	);
 	const showReceipts = ([first, ...others]: Receipt[]): void => {
 		if (first && others.length === 0) links.receipt(first.id);
-		else navigation.setParams({ show: "settled", ...withPeriod(), ...withPerson() });
+		else navigation.setParams({ cash: "settled", ...withPeriod(), ...withPerson() });
 	};
 
 	const actions =

@@ -1,5 +1,5 @@
 import type { Thread } from "@branchwell/contract";
-import { type ReactElement, useEffect, useState } from "react";
+import type { ReactElement } from "react";
 
 import { LoadingScreen, Screen } from "../../components/screen.component";
 import { ConversationView } from "../../layouts/chat/conversation";
@@ -15,24 +15,16 @@ const subtitleOf = ({ complaintNumber, branchName, status }: Thread): string =>
 
 export const ThreadScene = ({ route, navigation }: SceneProps<"Thread">): ReactElement => {
 	const { id } = route.params;
-	const [mention] = useState(route.params.mention);
 	const links = useLinks();
 	const source = useThread(id);
 	const thread = source.data;
-
-	// Once it is in the draft, a reload must not type it again.
-	const mentionTyped = Boolean(thread && mention);
-	useEffect(() => {
-		if (mentionTyped) navigation.setParams({ mention: undefined });
-	}, [mentionTyped, navigation]);
-
 	if (!thread) return <LoadingScreen title="Chat" source={source} onBack={navigation.goBack} />;
 	const menu = thread.complaintId ? (
 		<SupportMenu thread={thread} complaintId={thread.complaintId} onOpenComplaint={links.complaint} />
 	) : null;
 	return (
 		<Screen title={thread.title} subtitle={subtitleOf(thread)} onBack={navigation.goBack} actions={menu}>
-			<ConversationView key={id} thread={thread} mention={mention} onOpenComplaint={links.complaint} />
+			<ConversationView key={id} thread={thread} onOpenComplaint={links.complaint} />
 		</Screen>
 	);
 };

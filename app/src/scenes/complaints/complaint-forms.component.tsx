@@ -20,7 +20,10 @@ export const EditComplaintScene = ({ route, navigation }: SceneProps<"EditCompla
 	return (
 		<Screen title="Edit details" subtitle={source.data?.number} onBack={navigation.goBack}>
 			{source.data ? (
-				<EditComplaintForm complaint={source.data} onSaved={navigation.goBack} />
+				<EditComplaintForm
+					complaint={source.data}
+					onSaved={() => navigation.popTo("Complaint", route.params)}
+				/>
 			) : (
 				<Placeholder source={source} />
 			)}

@@ -20,7 +20,7 @@ export const ComplaintScene = ({ route, navigation }: SceneProps<"Complaint">): 
 			complaint={complaint}
 			onSheet={setSheet}
 			onEdit={() => navigation.navigate("EditComplaint", route.params)}
-			onDiscuss={(id) => navigation.push("Thread", { id, mention: complaint.number })}
+			onOpenThread={links.thread}
 		/>
 	);
 	return (

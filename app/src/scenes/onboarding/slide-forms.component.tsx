@@ -8,7 +8,7 @@ import { useSlides } from "../../store/api/slides.api";
 
 export const NewSlideScene = ({ navigation }: SceneProps<"NewSlide">): ReactElement => (
 	<Screen title="New slide" onBack={navigation.goBack}>
-		<SlideForm onDone={navigation.goBack} />
+		<SlideForm onDone={() => navigation.popTo("Slides")} />
 	</Screen>
 );
 
@@ -20,10 +20,10 @@ export const EditSlideScene = ({ route, navigation }: SceneProps<"EditSlide">): 
 		<Screen
 			title="Edit slide"
 			onBack={navigation.goBack}
-			actions={slide && <DeleteSlideButton slide={slide} onDeleted={navigation.goBack} />}
+			actions={slide && <DeleteSlideButton slide={slide} onDeleted={() => navigation.popTo("Slides")} />}
 		>
 			{slide ? (
-				<SlideForm slide={slide} onDone={navigation.goBack} />
+				<SlideForm slide={slide} onDone={() => navigation.popTo("Slides")} />
 			) : (
 				<Prompt icon="trash-outline" title="This slide has been deleted" />
 			)}

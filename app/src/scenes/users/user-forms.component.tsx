@@ -16,7 +16,7 @@ export const EditUserScene = ({ route, navigation }: SceneProps<"EditUser">): Re
 	return (
 		<Screen title="Edit user" subtitle={source.data?.name} onBack={navigation.goBack}>
 			{source.data ? (
-				<UserForm user={source.data} onSaved={navigation.goBack} />
+				<UserForm user={source.data} onSaved={() => navigation.popTo("Profile", route.params)} />
 			) : (
 				<Placeholder source={source} />
 			)}

@@ -15,7 +15,7 @@ import type {
 import { skipToken } from "@reduxjs/toolkit/query";
 
 import type { Thunk } from "../store";
-import { useSavedJob } from "./figures.api";
+import { updateSavedJob, useSavedJob } from "./figures.api";
 import { type Remote, type RemoteList, useRemote, useRemoteList, writeHook } from "./remote.hooks";
 import { paged, serverApi, type Write, write, type WriteTo } from "./server.api";
 import { showReply } from "./show-reply";
@@ -37,9 +37,10 @@ const reads = serverApi.injectEndpoints({
 	}),
 });
 
-const onQueryStarted = showReply((value: ComplaintDetail) =>
-	reads.util.upsertQueryEntries([{ endpointName: "complaint", arg: value.id, value }]),
-);
+const onQueryStarted = showReply((value: ComplaintDetail): Thunk => (dispatch) => {
+	dispatch(reads.util.upsertQueryEntries([{ endpointName: "complaint", arg: value.id, value }]));
+	dispatch(updateSavedJob(value));
+});
 
 const writes = serverApi.injectEndpoints({
 	endpoints: (build) => ({
@@ -69,9 +70,8 @@ export const useComplaints = (filters: Filters<ComplaintQuery> | undefined): Rem
 export const useComplaint = (id: string): Remote<ComplaintDetail> => {
 	const query = reads.useComplaintQuery(id);
 	const job = useSavedJob(id);
-	const jobIsNewer = job.currentData && (job.fulfilledTimeStamp ?? 0) > (query.fulfilledTimeStamp ?? 0);
 	const isBehind = (job.currentData?.version ?? 0) < (query.currentData?.version ?? 0);
-	return useRemote(jobIsNewer && !isBehind ? { ...query, ...job } : query, ["complaints"]);
+	return useRemote(query, ["complaints"], isBehind ? undefined : job);
 };
 
 export const findComplaint =

@@ -1,17 +1,18 @@
-import type {
-	ComplaintDetail,
-	Dashboard,
-	Page,
-	Performance,
-	PeriodQuery,
-	Revenue,
-	RevenueQuery,
+import {
+	type ComplaintDetail,
+	type Dashboard,
+	isOpen,
+	type Page,
+	type Performance,
+	type PeriodQuery,
+	type Revenue,
+	type RevenueQuery,
 } from "@branchwell/contract";
 import { skipToken } from "@reduxjs/toolkit/query";
 
 import { shareCsv } from "../../services/share.service";
 import type { Thunk } from "../store";
-import { type Remote, useRemote } from "./remote.hooks";
+import { type Copy, type Remote, useRemote } from "./remote.hooks";
 import { serverApi } from "./server.api";
 
 const EXPORT_TIMEOUT_MS = 300_000;
@@ -29,12 +30,21 @@ const figures = serverApi.injectEndpoints({
 export const useDashboard = (): Remote<Dashboard> =>
 	useRemote(figures.useDashboardQuery(), ["complaints", "cash", "threads", "branches", "users"]);
 
-export const useSavedJob = (id: string): { currentData?: ComplaintDetail; fulfilledTimeStamp?: number } =>
+export const useSavedJob = (id: string): Copy<ComplaintDetail> =>
 	figures.endpoints.dashboard.useQueryState(undefined, {
 		selectFromResult: ({ data, fulfilledTimeStamp }) => ({
 			currentData: data?.myJobs.find((job) => job.id === id),
 			fulfilledTimeStamp,
 		}),
+	});
+
+/** Shows the user's own change under "My jobs", even if the signal goes before the dashboard is fetched again. */
+export const updateSavedJob = (job: ComplaintDetail): Thunk<unknown> =>
+	figures.util.updateQueryData("dashboard", undefined, (dashboard) => {
+		const place = dashboard.myJobs.findIndex(({ id, version }) => id === job.id && version <= job.version);
+		if (place < 0) return;
+		dashboard.myJobs.splice(place, 1, ...(isOpen(job.status) ? [job] : []));
+		if (!isOpen(job.status)) dashboard.myJobCount -= 1;
 	});
 
 export const useRevenue = (query: RevenueQuery): Remote<Revenue> =>

@@ -2,17 +2,18 @@ import type { Page, Topic } from "@branchwell/contract";
 import { useEffect, useId, useMemo, useRef } from "react";
 
 import { type Problem, toProblem } from "../../services/problem.model";
-import { dataShown } from "../live/connection.slice";
-import { useChangedAt, useIsOnScreen } from "../live/live.hooks";
+import { dataShown, FIRST_REVISION } from "../live/connection.slice";
+import { useIsOnline, useIsOnScreen } from "../live/live.hooks";
 import { useAppDispatch, useAppSelector } from "../store";
-import { isGone } from "./server.api";
+import { cacheKeyOf, isGone } from "./server.api";
 
 interface Query<Data> {
 	currentData?: Data;
 	error?: unknown;
 	isFetching: boolean;
 	isUninitialized: boolean;
-	startedTimeStamp?: number;
+	endpointName?: string;
+	originalArgs?: unknown;
 	fulfilledTimeStamp?: number;
 	refetch: () => Promise<unknown>;
 }
@@ -36,34 +37,58 @@ export interface RemoteList<Reply extends Page<unknown>> extends Remote<Reply> {
 	loadMore: () => Promise<unknown>;
 }
 
-/** Keeps a query current: once stale, it refetches now if on screen and otherwise when next shown. */
-export const useRemote = <Data>(query: Query<Data>, topics: readonly Topic[]): Remote<Data> => {
-	const { error, isFetching, isUninitialized, startedTimeStamp = 0, fulfilledTimeStamp, refetch } = query;
-	const onScreen = useIsOnScreen();
-	const changedAt = useChangedAt(topics);
+/** Once stale, a query refetches now if it is on screen, and otherwise when next shown. */
+const useRefetchWhenStale = (query: Query<unknown>, topics: readonly Topic[]): void => {
+	const { endpointName = "", originalArgs: queryArgs, error, isFetching, isUninitialized, refetch } = query;
+	const cacheKey = cacheKeyOf({ endpointName, queryArgs });
+	// What the device had saved was never asked for, and so is stale from the start.
+	const askedAt = useAppSelector(({ connection }) => connection.askedAt[cacheKey] ?? 0);
+	const changedAt = useAppSelector(({ connection }) =>
+		Math.max(...topics.map((topic) => connection.changedAt[topic] ?? FIRST_REVISION)),
+	);
+	const isDue = useIsOnScreen() && !isUninitialized && !isFetching && (askedAt < changedAt || Boolean(error));
 
 	// Once for each change, so that a call that keeps failing is not repeated without end.
-	const answeredChange = useRef(0);
-	const isDue =
-		onScreen && !isUninitialized && !isFetching && (startedTimeStamp < changedAt || Boolean(error));
+	const occasion = `${cacheKey} ${changedAt}`;
+	const answered = useRef("");
 	useEffect(() => {
-		if (!isDue || answeredChange.current === changedAt) return;
-		answeredChange.current = changedAt;
+		if (!isDue || answered.current === occasion) return;
+		answered.current = occasion;
 		void refetch();
-	}, [isDue, changedAt, refetch]);
+	}, [isDue, occasion, refetch]);
+};
 
+/** Tells the offline banner how old the data on screen is. */
+const useAgeInBanner = (fetchedAt: number | undefined): void => {
 	const dispatch = useAppDispatch();
 	const id = useId();
-	const online = useAppSelector((state) => state.connection.online);
+	const online = useIsOnline();
+	const counts = useIsOnScreen() && !online;
 	useEffect(() => {
-		if (online || !onScreen) return undefined;
-		dispatch(dataShown({ id, at: fulfilledTimeStamp }));
+		if (!counts) return undefined;
+		dispatch(dataShown({ id, at: fetchedAt }));
 		return () => void dispatch(dataShown({ id }));
-	}, [dispatch, id, online, onScreen, fulfilledTimeStamp]);
+	}, [dispatch, id, counts, fetchedAt]);
+};
+
+/** A record as it came in another reply, such as a list. */
+export type Copy<Data> = Pick<Query<Data>, "currentData" | "fulfilledTimeStamp">;
+
+/** Keeps a query current. A copy that was fetched later is shown in its place, so it opens at once and offline. */
+export const useRemote = <Data>(
+	query: Query<Data>,
+	topics: readonly Topic[],
+	copy?: Copy<Data>,
+): Remote<Data> => {
+	const { error, isUninitialized, refetch } = query;
+	const shown =
+		copy?.currentData && (copy.fulfilledTimeStamp ?? 0) > (query.fulfilledTimeStamp ?? 0) ? copy : query;
+	useRefetchWhenStale(query, topics);
+	useAgeInBanner(shown.fulfilledTimeStamp);
 
 	const problem = error ? toProblem(error) : undefined;
 	return {
-		data: isGone(problem) ? undefined : query.currentData,
+		data: isGone(problem) ? undefined : shown.currentData,
 		problem,
 		refresh: async () => isUninitialized || refetch(),
 	};

@@ -9,7 +9,7 @@ import {
 
 import type { ApiClient, ApiRequest } from "../../services/api.service";
 import { type Problem, toProblem } from "../../services/problem.model";
-import { markedStale } from "../live/connection.slice";
+import { markedStale, queryAsked } from "../live/connection.slice";
 
 const PAGE_SIZE = 30;
 const A_DAY_IN_SECONDS = 86_400;
@@ -29,25 +29,36 @@ const fetchWhole = async (api: ApiClient, request: ApiRequest, cursor?: string):
 
 const callServer: BaseQueryFn<Call, unknown, Problem> = async (
 	{ changes, whole, ...request },
-	{ extra, dispatch },
+	{ extra, dispatch, queryCacheKey },
 ) => {
 	const { api } = extra as { api: ApiClient };
+	// A further page brings the earlier ones no nearer to the present.
+	if (queryCacheKey && !request.params?.cursor) dispatch(queryAsked(queryCacheKey));
 	try {
 		return { data: await (whole ? fetchWhole(api, request) : api.request(request)) };
 	} catch (error) {
 		return { error: toProblem(error) };
 	} finally {
-		if (changes) dispatch(markedStale({ topics: changes, at: Date.now() }));
+		if (changes) dispatch(markedStale(changes));
 	}
 };
 
 export const cacheRestored =
 	createAction<CombinedState<EndpointDefinitions, never, "server">>("cacheRestored");
 
+export const cacheKeyOf = ({
+	endpointName,
+	queryArgs,
+}: {
+	endpointName: string;
+	queryArgs: unknown;
+}): string => `${endpointName}(${JSON.stringify(queryArgs)})`;
+
 // No tags: invalidating one would delete what is needed offline, and refetch screens that are out of sight.
 export const serverApi = createApi({
 	reducerPath: "server",
 	baseQuery: callServer,
+	serializeQueryArgs: cacheKeyOf,
 	keepUnusedDataFor: A_DAY_IN_SECONDS,
 	extractRehydrationInfo: (action) => (cacheRestored.match(action) ? action.payload : undefined),
 	endpoints: () => ({}),

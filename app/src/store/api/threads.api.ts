@@ -7,9 +7,10 @@ import type {
 	ThreadQuery,
 	UnreadThreads,
 } from "@branchwell/contract";
-import type { UnknownAction } from "@reduxjs/toolkit";
+import { shallowEqual } from "react-redux";
 
-import { type Remote, type RemoteList, useRemote, useRemoteList, writeHook } from "./remote.hooks";
+import { type State, useAppSelector } from "../store";
+import { type Copy, type Remote, type RemoteList, useRemote, useRemoteList, writeHook } from "./remote.hooks";
 import { paged, serverApi, write, type WriteTo } from "./server.api";
 import { showReply } from "./show-reply";
 
@@ -24,11 +25,20 @@ const reads = serverApi.injectEndpoints({
 	}),
 });
 
-/** Lets a thread that came in a list or a reply open at once, offline too. */
-export const rememberThread = (value: Thread): UnknownAction =>
-	reads.util.upsertQueryEntries([{ endpointName: "thread", arg: value.id, value }]);
+const onQueryStarted = showReply((value: Thread) =>
+	reads.util.upsertQueryEntries([{ endpointName: "thread", arg: value.id, value }]),
+);
 
-const onQueryStarted = showReply(rememberThread);
+const latestListedCopy = (state: State, id: string): Copy<Thread> | undefined =>
+	reads.util
+		.selectCachedArgsForQuery(state, "threads")
+		.map((filters) => reads.endpoints.threads.select(filters)(state))
+		.map(({ data, fulfilledTimeStamp = 0 }) => ({
+			currentData: data?.pages.flatMap((page) => page.items).find((thread) => thread.id === id),
+			fulfilledTimeStamp,
+		}))
+		.filter((copy) => copy.currentData)
+		.sort((first, second) => second.fulfilledTimeStamp - first.fulfilledTimeStamp)[0];
 
 const actions = serverApi.injectEndpoints({
 	endpoints: (build) => ({
@@ -60,7 +70,12 @@ export const useThreads = (filters: Filters<ThreadQuery>): RemoteList<Page<Threa
 export const useBranchThreads = (): Remote<Thread[]> =>
 	useRemote(reads.useBranchThreadsQuery(), ["branches"]);
 
-export const useThread = (id: string): Remote<Thread> => useRemote(reads.useThreadQuery(id), ["threads"]);
+export const useThread = (id: string): Remote<Thread> =>
+	useRemote(
+		reads.useThreadQuery(id),
+		["threads"],
+		useAppSelector((state) => latestListedCopy(state, id), shallowEqual),
+	);
 
 export const useUnreadThreads = (): UnreadThreads | undefined =>
 	useRemote(reads.useUnreadThreadsQuery(), ["threads"]).data;

@@ -1,9 +1,8 @@
 import type { Message, Thread } from "@branchwell/contract";
-import { type Dispatch, type SetStateAction, useEffect, useState } from "react";
+import { useEffect, useState } from "react";
 import { shallowEqual } from "react-redux";
 
 import type { Problem } from "../../services/problem.model";
-import { keepDraft, openDraft } from "../forms/drafts.slice";
 import { useTask } from "../forms/task.hooks";
 import { useIsOnScreen } from "../live/live.hooks";
 import { useAppDispatch, useAppSelector } from "../store";
@@ -57,23 +56,4 @@ export const useConversation = ({ id, lastReadSeq }: Thread): Conversation => {
 			if (!busy && (messages[0]?.seq ?? 1) > 1) void run(() => dispatch(fetchEarlier(id)));
 		},
 	};
-};
-
-/** A thread's unsent text, kept like any form's. */
-export const useMessageDraft = (
-	threadId: string,
-	mention?: string,
-): [string, Dispatch<SetStateAction<string>>] => {
-	const dispatch = useAppDispatch();
-	const name = `message/${threadId}`;
-	const [{ key, values }] = useState(() => dispatch(openDraft(name)));
-	const saved = String(values.body ?? "");
-	const [body, setBody] = useState(
-		mention && !saved.includes(mention) ? `${saved} ${mention} `.trimStart() : saved,
-	);
-	useEffect(
-		() => dispatch(keepDraft(name, body ? { key, values: { body } } : undefined)),
-		[dispatch, name, key, body],
-	);
-	return [body, setBody];
 };

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useEffect, useRef, useState } from "react";
+import { useRef, useState } from "react";
 import {
 	type DefaultValues,
 	type FieldValues,
@@ -10,15 +10,13 @@ import {
 } from "react-hook-form";
 import type { ZodType } from "zod";
 
-import { presentVersion, type Problem, toProblem } from "../../services/problem.model";
-import { useAppDispatch } from "../store";
-import { keepDraft, openDraft } from "./drafts.slice";
+import { type Problem, toProblem } from "../../services/problem.model";
 
-interface FormOptions<Typed, Valid, Attempt = void> {
+export interface FormOptions<Typed, Valid> {
 	/** The schema that the route validates with. */
 	schema: ZodType<Valid, FieldValues>;
 	initial: Typed;
-	save: (values: Valid, attempt: Attempt) => Promise<unknown>;
+	save: (values: Valid) => Promise<unknown>;
 }
 
 export interface Form<Typed extends FieldValues> extends UseFormReturn<Typed> {
@@ -63,84 +61,4 @@ export const usePlainForm = <Typed extends FieldValues, Valid>({
 			.finally(() => (saving.current = false));
 	};
 	return { ...form, submit, problem, busy: form.formState.isSubmitting };
-};
-
-interface Attempt<Valid> {
-	key: string;
-	/** Only what the user changed, for an edit. */
-	changes: Partial<Valid>;
-	/** The version that the form was opened with, or the one that a conflict has since shown. */
-	version: number | undefined;
-}
-
-interface DraftFormOptions<Typed, Valid> extends FormOptions<Typed, Valid, Attempt<Valid>> {
-	name: string;
-	version?: number;
-}
-
-interface DraftForm<Typed extends FieldValues> extends Form<Typed> {
-	/** Set when the form opened with earlier, unsaved text. */
-	discardDraft: (() => void) | undefined;
-}
-
-const pick = <Values extends object>(values: Values, keep: (field: string) => boolean): Partial<Values> =>
-	Object.fromEntries(Object.entries(values).filter(([field]) => keep(field))) as Partial<Values>;
-
-/** A form whose text outlives leaving it, an expired sign-in and a restart, and which is safe to send twice. */
-export const useDraftForm = <Typed extends FieldValues, Valid extends object>(
-	options: DraftFormOptions<Typed, Valid>,
-): DraftForm<Typed> => {
-	const { name, schema, save } = options;
-	const dispatch = useAppDispatch();
-	const [{ initial, draft }] = useState(() => ({
-		initial: options.initial,
-		draft: dispatch(openDraft(name)),
-	}));
-	const [restored, setRestored] = useState(Object.keys(draft.values).length > 0);
-	const attempt = useRef({ key: draft.key, version: options.version });
-
-	const form: Form<Typed> = usePlainForm({
-		schema,
-		initial: { ...initial, ...draft.values },
-		save: async (values) => {
-			const typed = form.getValues();
-			const changes = pick(values, (field) => typed[field] !== initial[field]);
-			try {
-				await save(values, { ...attempt.current, changes });
-				attempt.current.key = dispatch(openDraft()).key;
-				dispatch(keepDraft(name));
-			} catch (error) {
-				// The user is told what happened, so saving once more is their own choice.
-				const refusal = toProblem(error);
-				if (refusal.code === "key_reused") attempt.current.key = dispatch(openDraft()).key;
-				attempt.current.version = presentVersion(refusal) ?? attempt.current.version;
-				throw error;
-			}
-		},
-	});
-
-	const { subscribe, reset } = form;
-	useEffect(
-		() =>
-			subscribe({
-				formState: { values: true },
-				callback: ({ values: typed }) => {
-					const values = pick(typed, (field) => typed[field] !== initial[field]);
-					dispatch(
-						keepDraft(
-							name,
-							Object.keys(values).length > 0 ? { values, key: attempt.current.key } : undefined,
-						),
-					);
-				},
-			}),
-		[subscribe, dispatch, name, initial],
-	);
-
-	const discardDraft = (): void => {
-		attempt.current.key = dispatch(openDraft()).key;
-		reset(initial);
-		setRestored(false);
-	};
-	return { ...form, discardDraft: restored ? discardDraft : undefined };
 };

@@ -1,33 +1,40 @@
 import type { DataChange, Message, Topic } from "@branchwell/contract";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-/** Something that a colleague or customer just did, and that the user may want to open. */
-export type News = { message: Message } | { assignment: NonNullable<DataChange["assignment"]> };
+/** Something to tell the user wherever they are. */
+export type News =
+	{ notice: string } | { message: Message } | { assignment: NonNullable<DataChange["assignment"]> };
 
 interface ConnectionState {
-	/** Whether our server answered the last time that it was asked. */
-	online: boolean;
+	/** Whether our server answered the last time that it was asked. Unset until that is known. */
+	online?: boolean;
 	socketOpen: boolean;
 	inForeground: boolean;
 	/** The device's clock, read once a minute so that ages move on. */
 	deviceTime: number;
 	/** Changes that wait for the rest of their burst. */
 	heard: Topic[];
-	/** By the device's clock. Data that was asked for earlier is stale. */
+	/** Counts changes. It stands in for time, since a phone's clock can be set back. */
+	revision: number;
+	/** The revision at which each query was last asked for. It is stale if one of its topics changed later. */
+	askedAt: Record<string, number>;
 	changedAt: Partial<Record<Topic, number>>;
 	/** While offline: when each piece of data on screen was fetched. */
 	shown: Record<string, number>;
 	news?: News;
 }
 
+export const FIRST_REVISION = 1;
+
 export const connectionSlice = createSlice({
 	name: "connection",
 	initialState: (): ConnectionState => ({
-		online: true,
 		socketOpen: false,
 		inForeground: true,
 		deviceTime: Date.now(),
 		heard: [],
+		revision: FIRST_REVISION,
+		askedAt: {},
 		changedAt: {},
 		shown: {},
 	}),
@@ -47,9 +54,13 @@ export const connectionSlice = createSlice({
 		changeHeard: (state, { payload: topics }: PayloadAction<readonly Topic[]>) => {
 			state.heard.push(...topics.filter((topic) => !state.heard.includes(topic)));
 		},
-		markedStale: (state, { payload }: PayloadAction<{ topics: readonly Topic[]; at: number }>) => {
-			for (const topic of payload.topics) state.changedAt[topic] = payload.at;
-			state.heard = state.heard.filter((topic) => !payload.topics.includes(topic));
+		markedStale: (state, { payload: topics }: PayloadAction<readonly Topic[]>) => {
+			state.revision += 1;
+			for (const topic of topics) state.changedAt[topic] = state.revision;
+			state.heard = state.heard.filter((topic) => !topics.includes(topic));
+		},
+		queryAsked: (state, { payload: cacheKey }: PayloadAction<string>) => {
+			state.askedAt[cacheKey] = state.revision;
 		},
 		dataShown: (state, { payload: { id, at } }: PayloadAction<{ id: string; at?: number }>) => {
 			if (at) state.shown[id] = at;
@@ -68,6 +79,7 @@ export const {
 	clockTicked,
 	changeHeard,
 	markedStale,
+	queryAsked,
 	dataShown,
 	newsArrived,
 } = connectionSlice.actions;

@@ -16,6 +16,8 @@ import {
 } from "./connection.slice";
 
 const BURST_MS = 400;
+// On a stalled line, saved data must not pass for current until a call has timed out.
+const FIRST_ANSWER_MS = 4000;
 const TICK_MS = 60_000;
 // Complaints turn overdue and cash turns old without anyone changing them.
 const AGEING_MS = 5 * TICK_MS;
@@ -23,9 +25,11 @@ const AGEING_MS = 5 * TICK_MS;
 export const noteReachability =
 	(online: boolean): Thunk =>
 	(dispatch, getState, { socket }) => {
-		if (getState().connection.online === online) return;
-		dispatch(reachabilityChanged(online));
-		if (online) dispatch(changeHeard(TOPICS));
+		const { connection } = getState();
+		if (connection.online === online) return;
+		// While the socket is open, one failed call only puts it to the test.
+		if (online || !connection.socketOpen) dispatch(reachabilityChanged(online));
+		if (connection.online === false) dispatch(changeHeard(TOPICS));
 		socket.wake();
 	};
 
@@ -61,12 +65,15 @@ export const startLiveUpdates = (
 	connectivity: Connectivity,
 ): (() => void) => {
 	const { dispatch, getState } = store;
-	const endBurst = debounce(
-		() => dispatch(markedStale({ topics: getState().connection.heard, at: Date.now() })),
-		BURST_MS,
-	);
+	const endBurst = debounce(() => dispatch(markedStale(getState().connection.heard)), BURST_MS);
 	const doubtEverything = (): void => void dispatch(changeHeard(TOPICS));
 	const tick = (): void => void dispatch(clockTicked(Date.now()));
+	const firstAnswer = setTimeout(() => {
+		const { connection, session } = getState();
+		// Nothing is asked of the server until a temporary password has been replaced.
+		if (connection.online === undefined && !session.user.mustChangePassword)
+			dispatch(noteReachability(false));
+	}, FIRST_ANSWER_MS);
 	const timers = [setInterval(tick, TICK_MS), setInterval(doubtEverything, AGEING_MS)];
 
 	return stopAll(
@@ -93,6 +100,8 @@ export const startLiveUpdates = (
 			doubtEverything();
 			socket.wake();
 		}),
+		watch(store, (state) => state.session.clockOffset, tick),
+		() => clearTimeout(firstAnswer),
 		() => endBurst.cancel(),
 		() => timers.forEach((timer) => clearInterval(timer)),
 	);

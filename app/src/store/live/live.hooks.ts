@@ -1,4 +1,3 @@
-import type { Topic } from "@branchwell/contract";
 import { useIsFocused } from "@react-navigation/native";
 
 import { useFormat } from "../session/session.hooks";
@@ -10,16 +9,14 @@ export const useIsOnScreen = (): boolean => {
 	return useIsFocused() && inForeground;
 };
 
-/** When any of the topics last changed. At least 1, since what the device had saved was asked for at 0. */
-export const useChangedAt = (topics: readonly Topic[]): number =>
-	useAppSelector(({ connection }) => Math.max(...topics.map((topic) => connection.changedAt[topic] ?? 1)));
+export const useIsOnline = (): boolean => useAppSelector((state) => state.connection.online ?? true);
 
 export const useNews = (): News | undefined => useAppSelector((state) => state.connection.news);
 
 /** What the banner says, or nothing while online. */
 export const useOfflineNotice = (): string | undefined => {
 	const format = useFormat();
-	const online = useAppSelector((state) => state.connection.online);
+	const online = useIsOnline();
 	const savedAt = useAppSelector(
 		(state) => Math.min(...Object.values(state.connection.shown)) + state.session.clockOffset,
 	);

@@ -27,14 +27,16 @@ export class SessionKeeper {
 
 	/** Picks up the sign-in that the device holds, without waiting for the server. */
 	async restore(): Promise<void> {
-		const saved = JSON.parse(
-			(await this.services.tokenStorage.load().catch(() => null)) ?? "null",
-		) as SavedSignIn | null;
-		const known =
-			saved &&
-			(await new UserStorage(this.services, saved.userId).readShelf<SessionState>("identity")).current;
-		if (known) await this.open(saved, known);
-		else this.publish({});
+		try {
+			const saved = JSON.parse((await this.services.tokenStorage.load()) ?? "null") as SavedSignIn | null;
+			const known =
+				saved &&
+				(await new UserStorage(this.services, saved.userId).readShelf<SessionState>("identity")).current;
+			if (known) await this.open(saved, known);
+			else this.publish({});
+		} catch {
+			this.publish({ reason: "Your sign-in could not be read from this device. Sign in again" });
+		}
 	}
 
 	async signIn(credentials: Credentials): Promise<void> {
@@ -42,6 +44,11 @@ export class SessionKeeper {
 		const saved = { ...tokens, userId: user.id };
 		await this.services.tokenStorage.save(JSON.stringify(saved));
 		await this.open(saved, { user, company, clockOffset: 0 });
+	}
+
+	/** Counted on the device, since another browser tab may have queued some. */
+	async countUnsent(): Promise<number> {
+		return Object.keys((await this.session?.workspace?.tools.storage.readShelf("outbox")) ?? {}).length;
 	}
 
 	/** Clears all that the device holds of the user, whether or not the server can be told. */

@@ -67,7 +67,7 @@ export const openWorkspace = async (
 		storage.readShelf<Unsent>("outbox"),
 	]);
 	const store = createStore(tools, { session, drafts, outbox });
-	await restoreCache(store, storage);
+	await restoreCache(store, storage).catch(() => storage.clear("cache"));
 
 	const stop = stopAll(
 		() => (events = undefined),

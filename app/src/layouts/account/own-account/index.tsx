@@ -5,16 +5,20 @@ import { Button } from "../../../components/button.component";
 import { RowsCard } from "../../../components/card.component";
 import { ListRow } from "../../../components/list-row.component";
 import { Body, Footer } from "../../../components/screen.component";
-import { useUnsent } from "../../../store/chat/chat.hooks";
 import { useCompany, useSessionKeeper, useUser } from "../../../store/session/session.hooks";
 import { ConfirmSheet } from "../../common/confirm-sheet";
 import { ContactCard } from "../../users/contact-card";
 import { ChangePasswordSheet } from "../change-password";
 
 export const OwnAccount = (): ReactElement => {
-	const [user, company, keeper, unsent] = [useUser(), useCompany(), useSessionKeeper(), useUnsent()];
-	const [sheet, setSheet] = useState<"password" | "unsent">();
-	const close = (): void => setSheet(undefined);
+	const [user, company, keeper] = [useUser(), useCompany(), useSessionKeeper()];
+	const [changingPassword, setChangingPassword] = useState(false);
+	const [unsentCount, setUnsentCount] = useState(0);
+	const signOutOrWarn = async (): Promise<void> => {
+		const count = await keeper.countUnsent();
+		if (count > 0) setUnsentCount(count);
+		else await keeper.signOut();
+	};
 	return (
 		<>
 			<Body>
@@ -25,27 +29,22 @@ export const OwnAccount = (): ReactElement => {
 						title={company.name}
 						detail={`Times in ${company.timeZone.replace(/_/g, " ")} · Amounts in ${company.currency}`}
 					/>
-					<ListRow icon="key-outline" title="Change password" onPress={() => setSheet("password")} />
+					<ListRow icon="key-outline" title="Change password" onPress={() => setChangingPassword(true)} />
 				</RowsCard>
 			</Body>
 			<Footer>
-				<Button
-					appearance="outline"
-					danger
-					label="Sign out"
-					onPress={() => (unsent.length > 0 ? setSheet("unsent") : void keeper.signOut())}
-				/>
+				<Button appearance="outline" danger label="Sign out" onPress={() => void signOutOrWarn()} />
 			</Footer>
-			{sheet === "password" && <ChangePasswordSheet onClose={close} />}
-			{sheet === "unsent" && (
+			{changingPassword && <ChangePasswordSheet onClose={() => setChangingPassword(false)} />}
+			{unsentCount > 0 && (
 				<ConfirmSheet
 					local
 					danger
-					title={`${plural(unsent.length, "message")} not sent`}
+					title={`${plural(unsentCount, "message")} not sent`}
 					message="Signing out deletes unsent messages and drafts from this device. Stay signed in to send them once you are online."
 					submitLabel="Delete and sign out"
 					onConfirm={() => keeper.signOut()}
-					onClose={close}
+					onClose={() => setUnsentCount(0)}
 				/>
 			)}
 		</>

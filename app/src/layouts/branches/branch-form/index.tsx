@@ -8,7 +8,7 @@ import { FormPage } from "../../../components/form-frames.component";
 import { SelectField } from "../../../components/picker-sheet.component";
 import { monthLabel } from "../../../services/format.service";
 import { useAddBranch, useEditBranch } from "../../../store/api/branches.api";
-import { useDraftForm } from "../../../store/forms/form.hooks";
+import { useDraftForm } from "../../../store/forms/draft-form.hooks";
 import { useFormat } from "../../../store/session/session.hooks";
 import { PersonPicker } from "../../common/person-picker";
 
@@ -58,15 +58,15 @@ export const BranchForm = ({
 			revenueSharePercent,
 			shareFromMonth: null,
 		},
-		save: async ({ shareFromMonth, ...values }, { key, changes }) => {
+		save: ({ shareFromMonth, ...values }, { key, changes }) => {
 			const share = shareFromMonth
 				? { shareFromMonth, revenueSharePercent: values.revenueSharePercent }
 				: { shareFromMonth: undefined };
-			const saved = await (branch
+			return branch
 				? editBranch({ id: branch.id, body: { ...changes, ...share } })
-				: addBranch({ key, body: values }));
-			onSaved(saved.id);
+				: addBranch({ key, body: values });
 		},
+		onSaved: ({ id }) => onSaved(id),
 	});
 	const { control, setValue } = form;
 	const typed = useWatch({ control });

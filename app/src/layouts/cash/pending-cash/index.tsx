@@ -5,7 +5,7 @@ import { Button } from "../../../components/button.component";
 import { nothingMatches, type PromptProps } from "../../../components/load-states.component";
 import { ListControls, PagedList } from "../../../components/paged-list.component";
 import { Pill } from "../../../components/pill.component";
-import { Footer } from "../../../components/screen.component";
+import { StickyFooter } from "../../../components/screen.component";
 import { SearchField } from "../../../components/search-field.component";
 import { usePendingCash } from "../../../store/api/cash.api";
 import { useFormat, useIsAdmin } from "../../../store/session/session.hooks";
@@ -96,13 +96,13 @@ export const PendingCashList = ({
 				}
 			/>
 			{selected.length > 0 && (
-				<Footer writes>
+				<StickyFooter writes>
 					<Button
 						writes
 						label={`Settle ${describeEntries(selected, format)}`}
 						onPress={() => setSettling(true)}
 					/>
-				</Footer>
+				</StickyFooter>
 			)}
 			{settling && (
 				<SettleSheet holders={selectedHolders} onSettled={finish} onClose={() => setSettling(false)} />

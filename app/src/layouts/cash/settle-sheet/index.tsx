@@ -14,7 +14,7 @@ import { Fact } from "../../../components/list-row.component";
 import { Stack } from "../../../components/stack.component";
 import type { Format } from "../../../services/format.service";
 import { useSettle } from "../../../store/api/cash.api";
-import { useDraftForm } from "../../../store/forms/form.hooks";
+import { useDraftForm } from "../../../store/forms/draft-form.hooks";
 import { useFormat } from "../../../store/session/session.hooks";
 
 const noteFormSchema = handoverSchema.pick({ note: true });
@@ -39,17 +39,19 @@ export const SettleSheet = ({ onSettled, onClose, ...live }: SettleSheetProps): 
 	const entries = holders.flatMap((holder) => holder.entries);
 	const expectedTotal = totalOf(entries);
 	const form = useDraftForm({
-		name: "settle",
+		name: `settle/${holders[0]?.userId}`,
 		schema: noteFormSchema,
 		initial: { note: "" },
-		save: async ({ note }, { key }) => {
+		save: ({ note }, { key }) => {
 			const versions = Object.fromEntries(entries.map(({ complaintId, version }) => [complaintId, version]));
-			const { items } = await settle({
-				key,
-				body: { complaintIds: Object.keys(versions), versions, expectedTotal, note },
+			const complaintIds = Object.keys(versions);
+			// The draft outlives a selection, and another selection is another handover.
+			return settle({
+				key: `${key} ${complaintIds[0]} ${expectedTotal}`,
+				body: { complaintIds, versions, expectedTotal, note },
 			});
-			onSettled(items);
 		},
+		onSaved: ({ items }) => onSettled(items),
 	});
 	const outdated = form.problem?.code === "entries_changed";
 

@@ -10,7 +10,7 @@ import { FormPage } from "../../../components/form-frames.component";
 import { Prompt } from "../../../components/load-states.component";
 import { ChoiceList } from "../../../components/picker-sheet.component";
 import { queueMessage } from "../../../store/chat/outbox";
-import { useDraftForm } from "../../../store/forms/form.hooks";
+import { useDraftForm } from "../../../store/forms/draft-form.hooks";
 import { useAppDispatch } from "../../../store/store";
 
 const announcementSchema = z
@@ -38,7 +38,8 @@ export const AnnouncementForm = ({
 		schema: announcementSchema,
 		initial: BLANK,
 		save: (values) =>
-			Promise.all(recipientsOf(values).map(({ id }) => dispatch(queueMessage(id, values.body)))).then(onSent),
+			Promise.all(recipientsOf(values).map(({ id }) => dispatch(queueMessage(id, values.body)))),
+		onSaved: onSent,
 	});
 	const { control } = form;
 	const typed = useWatch({ control });

@@ -2,12 +2,14 @@ import type { Thread, ThreadType } from "@branchwell/contract";
 import { type ComponentProps, type ReactElement, useCallback, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { disableMaintenanceNotice, GiftedChat, type IMessage } from "react-native-gifted-chat";
+import { useWindowDimensions } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ActionSheet } from "../../../components/action-sheet.component";
 import { NotLoaded, Prompt, StaleWarning } from "../../../components/load-states.component";
 import { GAP, GUTTER } from "../../../components/look";
 import { copyText, notify, notifyProblem } from "../../../components/notice.component";
+import { Stack } from "../../../components/stack.component";
 import { findComplaint } from "../../../store/api/complaints.api";
 import { useConversation, useUnsent } from "../../../store/chat/chat.hooks";
 import { discardMessage } from "../../../store/chat/outbox";
@@ -43,20 +45,20 @@ const FIRST_WORDS: Record<ThreadType, string> = {
 
 interface ConversationViewProps {
 	thread: Thread;
-	mention?: string;
+
 	onOpenComplaint: (id: string) => void;
 }
 
-export const ConversationView = ({
-	thread,
-	mention,
-	onOpenComplaint,
-}: ConversationViewProps): ReactElement => {
+export const ConversationView = ({ thread, onOpenComplaint }: ConversationViewProps): ReactElement => {
 	const [user, format, insets, dispatch] = [useUser(), useFormat(), useSafeAreaInsets(), useAppDispatch()];
 	const { messages, problem, reload, loadEarlier } = useConversation(thread);
 	const unsent = useUnsent(thread.id);
 	const divider = useUnreadDivider(thread, messages.at(-1)?.seq ?? 0);
 	const list = useRef(null) as unknown as ListRef;
+
+	// The chat ends at the bottom of the window, so what it lacks of the window's height is above it.
+	const [height, setHeight] = useState(0);
+	const keyboardVerticalOffset = useWindowDimensions().height - height - insets.bottom;
 
 	const otherSideReadSeq = user.role === "admin" ? thread.staffReadSeq : thread.adminReadSeq;
 	const seenSeq = thread.type === "branch" ? otherSideReadSeq : 0;
@@ -85,7 +87,7 @@ export const ConversationView = ({
 	const source = { data: messages, problem, refresh: async (): Promise<void> => reload() };
 
 	return (
-		<>
+		<Stack grow onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
 			<View style={styles.notices}>
 				{messages.length === 0 && thread.lastSeq > 0 ? (
 					<NotLoaded source={source} />
@@ -101,7 +103,7 @@ export const ConversationView = ({
 				messagesContainerRef={list}
 				disableKeyboardProvider
 				isDayAnimationEnabled={false}
-				keyboardAvoidingViewProps={{ automaticOffset: true, keyboardVerticalOffset: -insets.bottom }}
+				keyboardAvoidingViewProps={{ keyboardVerticalOffset }}
 				listProps={{
 					onEndReached: loadEarlier,
 					onEndReachedThreshold: 1,
@@ -112,7 +114,7 @@ export const ConversationView = ({
 				renderMessage={({ currentMessage }) => (
 					<MessageBubble {...currentMessage.line} onOpenComplaint={openNumbered} onMenu={setMenuClientId} />
 				)}
-				renderInputToolbar={<MessageComposer thread={thread} mention={mention} onSent={showSent} />}
+				renderInputToolbar={<MessageComposer thread={thread} onSent={showSent} />}
 			/>
 			{menuLine && (
 				<ActionSheet
@@ -129,7 +131,7 @@ export const ConversationView = ({
 					]}
 				/>
 			)}
-		</>
+		</Stack>
 	);
 };
 

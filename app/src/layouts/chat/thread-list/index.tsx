@@ -1,5 +1,5 @@
-import type { Thread, ThreadType } from "@branchwell/contract";
-import { type ReactElement, useCallback, useState } from "react";
+import type { ThreadType } from "@branchwell/contract";
+import { type ReactElement, useState } from "react";
 
 import { Chips } from "../../../components/chips.component";
 import { type Choice, choicesFrom } from "../../../components/choice.model";
@@ -7,8 +7,7 @@ import { nothingMatches, type PromptProps } from "../../../components/load-state
 import { ListControls, PagedList } from "../../../components/paged-list.component";
 import { SearchField } from "../../../components/search-field.component";
 import { Segmented } from "../../../components/segmented.component";
-import { rememberThread, useThreads, useUnreadThreads } from "../../../store/api/threads.api";
-import { useAppDispatch } from "../../../store/store";
+import { useThreads, useUnreadThreads } from "../../../store/api/threads.api";
 import type { Filtered } from "../../common/filters.model";
 import { ThreadCard } from "./extra/thread-card.component";
 
@@ -48,7 +47,6 @@ export const ThreadList = ({
 	searching,
 	onOpen,
 }: ThreadListProps): ReactElement => {
-	const dispatch = useAppDispatch();
 	const [search, setSearch] = useState("");
 	const unread = useUnreadThreads();
 	const threads = useThreads({
@@ -56,13 +54,6 @@ export const ThreadList = ({
 		q: search || undefined,
 		...(show === "unread" ? { unread: true } : { status: show }),
 	});
-	const open = useCallback(
-		(thread: Thread) => {
-			dispatch(rememberThread(thread));
-			onOpen(thread.id);
-		},
-		[dispatch, onOpen],
-	);
 	const segments: Choice<ThreadType>[] = [
 		{ value: "branch", label: "Branches", unread: unread?.branch },
 		{ value: "support", label: "Support", unread: unread?.support },
@@ -94,7 +85,7 @@ export const ThreadList = ({
 				key={`${type} ${show}`}
 				source={threads}
 				items={threads.items}
-				renderItem={(thread) => <ThreadCard thread={thread} onOpen={open} />}
+				renderItem={(thread) => <ThreadCard thread={thread} onOpen={onOpen} />}
 				empty={search ? nothingMatches() : EMPTY[show === "open" ? type : show]}
 			/>
 		</>

@@ -5,7 +5,7 @@ import * as z from "zod";
 import { TextField } from "../../../components/form-fields.component";
 import { FormSheet } from "../../../components/form-frames.component";
 import type { SheetProps } from "../../../components/sheet.component";
-import { useDraftForm } from "../../../store/forms/form.hooks";
+import { useDraftForm } from "../../../store/forms/draft-form.hooks";
 
 const reasonFormSchema = z.object({ reason: reasonSchema });
 
@@ -30,7 +30,8 @@ export const ReasonSheet = ({
 		version,
 		schema: reasonFormSchema,
 		initial: { reason: "" },
-		save: ({ reason }, attempt) => onSave(reason, attempt).then(sheet.onClose),
+		save: ({ reason }, attempt) => onSave(reason, attempt),
+		onSaved: sheet.onClose,
 	});
 	return (
 		<FormSheet {...sheet} danger form={form}>

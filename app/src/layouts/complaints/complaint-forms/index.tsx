@@ -5,7 +5,7 @@ import { useWatch } from "react-hook-form";
 import { FormPage } from "../../../components/form-frames.component";
 import { SelectField } from "../../../components/picker-sheet.component";
 import { useEditComplaint, useLogComplaint } from "../../../store/api/complaints.api";
-import { useDraftForm } from "../../../store/forms/form.hooks";
+import { useDraftForm } from "../../../store/forms/draft-form.hooks";
 import { NO_BRANCH, useBranchChoices, useStaffChoices } from "../../common/choices.hooks";
 import { CustomerFields, type TypedComplaint } from "./extra/customer-fields.component";
 import { KnownCustomer } from "./extra/known-customer.component";
@@ -31,7 +31,8 @@ export const NewComplaintForm = ({ onSaved, onOpen }: NewComplaintFormProps): Re
 		name: "new-complaint",
 		schema: newComplaintSchema,
 		initial: BLANK,
-		save: async (body, { key }) => onSaved((await logComplaint({ body, key })).id),
+		save: (body, { key }) => logComplaint({ body, key }),
+		onSaved: ({ id }) => onSaved(id),
 	});
 	const { control } = form;
 	const branchId = useWatch({ control, name: "branchId" }) ?? null;
@@ -75,8 +76,8 @@ export const EditComplaintForm = ({
 		version: complaint.version,
 		schema: customerDetailsSchema,
 		initial,
-		save: (_values, { key, version, changes }) =>
-			editComplaint({ id, key, body: { ...changes, version } }).then(onSaved),
+		save: (_values, { key, version, changes }) => editComplaint({ id, key, body: { ...changes, version } }),
+		onSaved,
 	});
 	return (
 		<FormPage form={form} submitLabel="Save changes">

@@ -3,7 +3,9 @@ import type { ReactElement } from "react";
 
 import { ActionMenu } from "../../../components/action-sheet.component";
 import { copyText } from "../../../components/notice.component";
+import { mentionInDraft } from "../../../store/chat/message-draft";
 import { useUser } from "../../../store/session/session.hooks";
+import { useAppDispatch } from "../../../store/store";
 import { useBranchThreadOpener } from "../../chat/branch-thread.hooks";
 import type { ComplaintSheet } from "../complaint-detail";
 
@@ -11,17 +13,21 @@ interface ComplaintMenuProps {
 	complaint: Complaint;
 	onSheet: (sheet: ComplaintSheet) => void;
 	onEdit: () => void;
-	onDiscuss: (threadId: string) => void;
+	onOpenThread: (threadId: string) => void;
 }
 
 export const ComplaintMenu = ({
 	complaint,
 	onSheet,
 	onEdit,
-	onDiscuss,
+	onOpenThread,
 }: ComplaintMenuProps): ReactElement => {
 	const { role } = useUser();
-	const discuss = useBranchThreadOpener(complaint.branchId, onDiscuss);
+	const dispatch = useAppDispatch();
+	const discuss = useBranchThreadOpener(complaint.branchId, (threadId) => {
+		dispatch(mentionInDraft(threadId, complaint.number));
+		onOpenThread(threadId);
+	});
 	const may = (action: ComplaintAction): boolean => isAllowed(action, complaint.status, role);
 	return (
 		<ActionMenu

@@ -7,6 +7,9 @@ import { useChangeComplaint } from "../../../store/api/complaints.api";
 import { useTask } from "../../../store/forms/task.hooks";
 import { useUser } from "../../../store/session/session.hooks";
 
+// The button stays busy this much longer, so that a double tap cannot take the next step too.
+const DOUBLE_TAP_MS = 500;
+
 interface NextStepProps extends Pick<ButtonProps, "size"> {
 	complaint: Complaint;
 	onAssign?: () => void;
@@ -26,16 +29,17 @@ export const NextStep = ({
 	const button = (label: string, onPress: () => void): ReactElement => (
 		<Button grow writes size={size} busy={busy} label={label} onPress={onPress} />
 	);
-	// The key names the step, so a second tap after a lost reply repeats it harmlessly.
 	const move = (step: Transition): void =>
-		void run(() =>
-			changeComplaint({
+		void run(async () => {
+			// The key names the step, so a second tap after a lost reply repeats it harmlessly.
+			await changeComplaint({
 				action: "transition",
 				id,
 				body: { ...step, version },
 				key: `${id} ${version} ${step.status}`,
-			}),
-		).then(notifyProblem);
+			});
+			await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
+		}).then(notifyProblem);
 
 	if (isAllowed("assigned", status, user.role)) {
 		return user.role === "staff"

@@ -13,7 +13,7 @@ import { TextField } from "../../../components/form-fields.component";
 import { FormSheet } from "../../../components/form-frames.component";
 import { notify } from "../../../components/notice.component";
 import { useChangeComplaint } from "../../../store/api/complaints.api";
-import { useDraftForm } from "../../../store/forms/form.hooks";
+import { useDraftForm } from "../../../store/forms/draft-form.hooks";
 import { useFormat, useUser } from "../../../store/session/session.hooks";
 import { PaymentFields, type TypedPayment } from "./extra/payment-fields.component";
 
@@ -55,13 +55,14 @@ export const CompleteSheet = ({ complaint, onClose }: PaymentSheetProps): ReactE
 		version: complaint.version,
 		schema: namesHolderSchema,
 		initial,
-		save: async (completion, { key, version }) => {
-			await changeComplaint({
+		save: (completion, { key, version }) =>
+			changeComplaint({
 				action: "transition",
 				id,
 				key,
 				body: { ...completion, status: "completed", version },
-			});
+			}),
+		onSaved: () => {
 			notify(`${number} completed`);
 			onClose();
 		},
@@ -95,7 +96,8 @@ export const CorrectPaymentSheet = ({ complaint, onClose }: PaymentSheetProps): 
 		schema: paymentCorrectionSchema,
 		initial,
 		save: ({ reason }, { key, version, changes }) =>
-			changeComplaint({ action: "payment", id, key, body: { ...changes, reason, version } }).then(onClose),
+			changeComplaint({ action: "payment", id, key, body: { ...changes, reason, version } }),
+		onSaved: onClose,
 	});
 	return (
 		<FormSheet

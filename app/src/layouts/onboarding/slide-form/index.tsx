@@ -10,7 +10,7 @@ import { FormPage } from "../../../components/form-frames.component";
 import { Row } from "../../../components/stack.component";
 import { pickImage } from "../../../services/image-picker.service";
 import { useAddSlide, useDeleteSlide, useEditSlide, useUploadImage } from "../../../store/api/slides.api";
-import { useDraftForm } from "../../../store/forms/form.hooks";
+import { useDraftForm } from "../../../store/forms/draft-form.hooks";
 import { useTask } from "../../../store/forms/task.hooks";
 import { ConfirmSheet } from "../../common/confirm-sheet";
 import { SlideImage } from "../slide-image";
@@ -24,7 +24,8 @@ export const SlideForm = ({ slide, onDone }: { slide?: Slide; onDone: () => void
 		schema: newSlideSchema,
 		initial: { title, body, imageUrl, active },
 		save: (values, { key, changes }) =>
-			(slide ? editSlide({ id: slide.id, body: changes }) : addSlide({ key, body: values })).then(onDone),
+			slide ? editSlide({ id: slide.id, body: changes }) : addSlide({ key, body: values }),
+		onSaved: onDone,
 	});
 	const { control, setValue } = form;
 	const chosenImage = useWatch({ control, name: "imageUrl" });

@@ -1,7 +1,6 @@
 import { newUserSchema, ROLE_LABELS, type User } from "@branchwell/contract";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
-import * as z from "zod";
 
 import { choicesFrom } from "../../../components/choice.model";
 import {
@@ -14,7 +13,7 @@ import {
 import { FormPage } from "../../../components/form-frames.component";
 import { SelectField } from "../../../components/picker-sheet.component";
 import { useAddUser, useEditUser } from "../../../store/api/users.api";
-import { useDraftForm } from "../../../store/forms/form.hooks";
+import { useDraftForm } from "../../../store/forms/draft-form.hooks";
 import { NO_BRANCH, useBranchChoices } from "../../common/choices.hooks";
 
 interface UserFormProps {
@@ -29,10 +28,11 @@ export const UserForm = ({ user, onSaved }: UserFormProps): ReactElement => {
 	const { name = "", email = "", phone, role = "staff", branchId = null, active = true } = user ?? {};
 	const form = useDraftForm({
 		name: `user/${user?.id ?? "new"}`,
-		schema: newUserSchema.safeExtend({ active: z.boolean() }),
+		schema: newUserSchema,
 		initial: { name, email, phone: phone ?? "", role, branchId, active },
-		save: async (body, { changes }) =>
-			onSaved((await (user ? editUser({ id: user.id, body: changes }) : addUser({ body }))).id),
+		save: (body, { key, changes }) =>
+			user ? editUser({ id: user.id, body: changes }) : addUser({ body, key }),
+		onSaved: ({ id }) => onSaved(id),
 	});
 	const { control } = form;
 	return (

@@ -1,15 +1,15 @@
 import { LIMITS, messageBodySchema, type Thread } from "@branchwell/contract";
-import { Input } from "@ui-kitten/components";
 import { type ReactElement, useRef } from "react";
 import { Platform, StyleSheet, type TextInputKeyPressEvent } from "react-native";
 
 import { IconButton } from "../../../../components/button.component";
 import { ProblemCallout } from "../../../../components/callout.component";
-import { FieldNotes, GROWS_WITH_TEXT, NO_FOCUS_RING } from "../../../../components/field.component";
+import { FieldNotes } from "../../../../components/field.component";
+import { InputBox } from "../../../../components/input-box.component";
 import { TOUCH_TARGET } from "../../../../components/look";
 import { Footer } from "../../../../components/screen.component";
 import { Row } from "../../../../components/stack.component";
-import { useMessageDraft } from "../../../../store/chat/chat.hooks";
+import { editMessageDraft, useMessageDraft } from "../../../../store/chat/message-draft";
 import { queueMessage } from "../../../../store/chat/outbox";
 import { useTask } from "../../../../store/forms/task.hooks";
 import { useAppDispatch } from "../../../../store/store";
@@ -18,15 +18,14 @@ const COUNTER_FROM = LIMITS.text - 200;
 
 interface ComposerProps {
 	thread: Thread;
-	/** Added to the draft when the composer opens. */
-	mention?: string;
 	onSent: () => void;
 }
 
-/** Holds its own text, so that typing redraws no message. */
-export const MessageComposer = ({ thread, mention, onSent }: ComposerProps): ReactElement => {
+/** It alone reads the draft, so that typing redraws no message. */
+export const MessageComposer = ({ thread, onSent }: ComposerProps): ReactElement => {
 	const dispatch = useAppDispatch();
-	const [text, setText] = useMessageDraft(thread.id, mention);
+	const text = useMessageDraft(thread.id);
+	const edit = (change: (typed: string) => string): void => dispatch(editMessageDraft(thread.id, change));
 	const { run, problem } = useTask();
 	const storing = useRef(false);
 	const { data: body } = messageBodySchema.safeParse(text);
@@ -38,7 +37,7 @@ export const MessageComposer = ({ thread, mention, onSent }: ComposerProps): Rea
 		storing.current = false;
 		if (failure) return;
 		// Whatever was typed while the message was being stored stays.
-		setText((typed) => (typed.startsWith(text) ? typed.slice(text.length) : typed));
+		edit((typed) => (typed.startsWith(text) ? typed.slice(text.length) : typed));
 		onSent();
 	};
 	const sendOnEnter = (event: TextInputKeyPressEvent): void => {
@@ -54,14 +53,14 @@ export const MessageComposer = ({ thread, mention, onSent }: ComposerProps): Rea
 		<Footer>
 			<ProblemCallout problem={problem} />
 			<Row style={styles.row}>
-				<Input
+				<InputBox
 					multiline
 					aria-label="Message"
 					placeholder={thread.title.length < 20 ? `Message ${thread.title}` : "Message"}
 					value={text}
-					onChangeText={setText}
-					style={styles.input}
-					textStyle={[NO_FOCUS_RING, GROWS_WITH_TEXT, styles.text]}
+					onChangeText={(typed) => edit(() => typed)}
+					boxStyle={styles.input}
+					style={styles.text}
 					{...inBrowser}
 				/>
 				<IconButton icon="send" look="filled" label="Send" disabled={!body} onPress={() => void send()} />
@@ -79,5 +78,5 @@ export const MessageComposer = ({ thread, mention, onSent }: ComposerProps): Rea
 const styles = StyleSheet.create({
 	row: { alignItems: "flex-end" },
 	input: { flex: 1, borderRadius: TOUCH_TARGET / 2 },
-	text: { maxHeight: 120, paddingTop: 0, paddingBottom: 0 },
+	text: { maxHeight: 130 },
 });

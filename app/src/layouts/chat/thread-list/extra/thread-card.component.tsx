@@ -12,7 +12,7 @@ import { useFormat, useUser } from "../../../../store/session/session.hooks";
 
 interface ThreadCardProps {
 	thread: Thread;
-	onOpen: (thread: Thread) => void;
+	onOpen: (id: string) => void;
 }
 
 const previewOf = ({ lastMessage }: Thread, myId: string): string => {
@@ -30,7 +30,7 @@ export const ThreadCard = memo(function ThreadCard({ thread, onOpen }: ThreadCar
 	const waiting = failed ?? unsent.at(-1);
 	const restingColour = unreadCount > 0 ? "text" : "hint";
 	return (
-		<Card onPress={() => onOpen(thread)}>
+		<Card onPress={() => onOpen(thread.id)}>
 			<Row>
 				<Avatar name={title} />
 				<Stack grow>

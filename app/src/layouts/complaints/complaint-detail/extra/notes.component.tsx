@@ -8,7 +8,7 @@ import { FormSheet } from "../../../../components/form-frames.component";
 import { Stack } from "../../../../components/stack.component";
 import { Text } from "../../../../components/text.component";
 import { useChangeComplaint } from "../../../../store/api/complaints.api";
-import { useDraftForm } from "../../../../store/forms/form.hooks";
+import { useDraftForm } from "../../../../store/forms/draft-form.hooks";
 import { useFormat } from "../../../../store/session/session.hooks";
 
 const NoteSheet = ({
@@ -23,7 +23,8 @@ const NoteSheet = ({
 		name: `note/${id}`,
 		schema: newNoteSchema,
 		initial: { body: "" },
-		save: (body, { key }) => changeComplaint({ action: "notes", id, body, key }).then(onClose),
+		save: (body, { key }) => changeComplaint({ action: "notes", id, body, key }),
+		onSaved: onClose,
 	});
 	return (
 		<FormSheet

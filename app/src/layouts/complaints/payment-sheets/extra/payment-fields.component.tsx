@@ -66,10 +66,14 @@ export const PaymentFields = ({ complaint, control }: PaymentFieldsProps): React
 			control={control}
 			name="chargedAmount"
 			label="Charged amount"
-			prefix={useFormat().currencySign}
+			start={
+				<Text kind="message" colour="hint">
+					{useFormat().currencySign}
+				</Text>
+			}
 			inputMode="decimal"
 			autoFocus
-			textStyle={styles.amount}
+			style={styles.amount}
 		/>
 		<ChoiceField
 			control={control}
