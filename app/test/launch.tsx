@@ -25,16 +25,29 @@ export const signIn = async ({ email }) => {
 	await tap("Sign in");
 };
 
+export const openBranchThread = async () => {
+	await openTab(/^Chats/);
+	await tap(/Head office/);
+	fireEvent(await screen.findByTestId("GC_WRAPPER"), "layout", {
+		nativeEvent: { layout: { width: 390, height: 700 } },
+	});
+};
+
 /** Lets the refetch that follows each connection run its course. */
 export const settle = () => act(() => jest.advanceTimersByTimeAsync(1000));
 
 /** Starts the whole app on the stand-ins, and signs `user` in. */
 export const launch = async (user, device = memoryDevice()) => {
 	const api = new MemoryApi();
+	const framesSent = [];
+	const openSocket = (url, events) => {
+		const echo = openEchoSocket(url, events);
+		return { ...echo, send: (text) => framesSent.push(text) && echo.send(text) };
+	};
 	const services = {
 		...device,
 		http: { baseURL: "https://stand-in.example", adapter: api.adapter },
-		openSocket: openEchoSocket,
+		openSocket,
 	};
 	render(<App services={services} />);
 	await signIn(user);
@@ -42,6 +55,7 @@ export const launch = async (user, device = memoryDevice()) => {
 	await settle();
 	return {
 		api,
+		framesSent,
 		requestsTo: (route) => api.calls.filter((call) => call.route === route).map((call) => call.request),
 		restart: () => {
 			screen.unmount();

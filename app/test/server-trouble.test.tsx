@@ -1,10 +1,10 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { MemoryApi } from "../../dev/stand-ins/api";
 import { memoryDevice } from "../../dev/stand-ins/device";
 import { COMPLAINT, STAFF } from "../../dev/stand-ins/records";
 import { createApiClient } from "../src/services/api.service";
-import { find, launch, openTab, settle, signIn, tap, type } from "./launch";
+import { find, launch, openBranchThread, openTab, settle, signIn, tap, type } from "./launch";
 
 const TRANSITION = `POST /complaints/${COMPLAINT.id}/transition`;
 
@@ -97,11 +97,7 @@ test("a message leaves the composer only once the device has stored it", async (
 	const device = memoryDevice();
 	const { setItem } = device.deviceStorage;
 	await launch(STAFF, device);
-	await openTab(/^Chats/);
-	await tap(/Head office/);
-	fireEvent(await screen.findByTestId("GC_WRAPPER"), "layout", {
-		nativeEvent: { layout: { width: 390, height: 700 } },
-	});
+	await openBranchThread();
 	await type("Message", "On my way");
 
 	device.deviceStorage.setItem = () => Promise.reject(new Error("Disk full"));

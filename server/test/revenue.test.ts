@@ -1,5 +1,6 @@
 import { sumAmounts } from "@branchwell/contract";
 import { parse } from "csv-parse/sync";
+import { sql } from "kysely";
 import { describe, expect, test } from "vitest";
 
 import { HOUR, staffedCompany } from "./fixtures";
@@ -148,4 +149,18 @@ test("the export keeps names as text for a spreadsheet, with company time", asyn
 		{ Customer: 'Ωμέγα, "Ltd"' },
 		{ Customer: "Two\nlines" },
 	]);
+});
+
+test("a long export has each complaint once, though all were completed in one instant", async () => {
+	const { admin, db, sam, completedJob } = await staffedCompany();
+	await completedJob(sam, "0.01", "card");
+	const copied = sql`branch_id, assignee_user_id, customer_name, customer_phone, address, category, description,
+		status, charged_amount, payment_method, created_at, completed_at, updated_at`;
+	await sql`insert into complaints (${copied}) select ${copied} from complaints, generate_series(2, 2500)`.execute(
+		db,
+	);
+	const rows = await exported(admin);
+
+	expect(new Set(rows.map((row) => row.Complaint)).size).toBe(2500);
+	expect(sumAmounts(rows.map((row) => row.Amount))).toBe("25.00");
 });

@@ -196,3 +196,41 @@ test("an admin edits only what they changed, and moves the complaint to another 
 		"Moved from North to Harbour · Reassigned from Sam Staff to Hal Staff",
 	);
 });
+
+test("a new complaint moves no row under a finger, or in a list that is scrolled", async ({
+	company,
+	phoneFor,
+}) => {
+	const logOne = () => company.logComplaint(company.north.id);
+	for (let count = 0; count < 20; count++) await logOne();
+	const phone = await phoneFor(company.admin, { path: "/app/complaints" });
+	const topOf = async (row) => Math.round((await row.boundingBox()).y);
+
+	const newest = phone.button(/^C-000020/);
+	const touched = await topOf(newest);
+	const finger = await phone.page.context().newCDPSession(phone.page);
+	await finger.send("Input.dispatchTouchEvent", {
+		type: "touchStart",
+		touchPoints: [{ x: 200, y: touched + 40 }],
+	});
+	await logOne();
+	let x = 200;
+	const stir = () =>
+		finger.send("Input.dispatchTouchEvent", {
+			type: "touchMove",
+			touchPoints: [{ x: (x = 430 - x), y: touched + 40 }],
+		});
+	await expect.poll(() => stir().then(() => phone.text("21 open").count()), { intervals: [50] }).toBe(1);
+	expect(await topOf(newest)).toBe(touched);
+	await finger.send("Input.dispatchTouchEvent", { type: "touchCancel", touchPoints: [] });
+	await expect(phone.button(/^C-000021/)).toBeInViewport({ ratio: 1 });
+
+	await phone.page.mouse.move(200, 500);
+	await phone.page.mouse.wheel(0, 1000);
+	const middle = phone.button(/^C-000011/);
+	await middle.hover();
+	const scrolled = await topOf(middle);
+	await logOne();
+	await phone.text("22 open").waitFor();
+	await expect.poll(() => topOf(middle)).toBe(scrolled);
+});

@@ -9,9 +9,6 @@ import { usePullToRefresh } from "./pull-to-refresh.hooks";
 import { Stack } from "./stack.component";
 import { Text } from "./text.component";
 
-// At the very top a new row slides in; anywhere else the rows in view stay where they are.
-const KEEP_POSITION = { autoscrollToTopThreshold: 1 };
-
 const STILL_FINGER_MS = 2000;
 
 interface PagedSource extends Loadable<unknown> {
@@ -44,6 +41,7 @@ export const PagedList = <Item extends { id: string }>({
 	const { data, problem, hasMore, isFetching, loadMore } = source;
 	const spinnerColour = useColours()("hint");
 	const refreshControl = usePullToRefresh(source.refresh);
+	const [atTop, setAtTop] = useState(true);
 	const [underFinger, setUnderFinger] = useState<Item[]>();
 	const release = (): void => setUnderFinger(undefined);
 	// A browser reports no end to a touch whose row has gone meanwhile.
@@ -87,7 +85,9 @@ export const PagedList = <Item extends { id: string }>({
 				}
 				onEndReached={() => setEndSeenAt(items.length)}
 				onEndReachedThreshold={1.5}
-				maintainVisibleContentPosition={KEEP_POSITION}
+				// At the very top a new row comes into view; anywhere else the rows in view stay where they are.
+				maintainVisibleContentPosition={{ disabled: atTop }}
+				onScroll={({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y < 1)}
 				refreshControl={refreshControl}
 				keyboardShouldPersistTaps="handled"
 				keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}

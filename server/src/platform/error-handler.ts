@@ -31,5 +31,7 @@ export const replyWithError = (error: FastifyError, request: FastifyRequest, rep
 	const refusal = toRefusal(error);
 	// Only the stack: a database error's other fields quote the row, which may hold secrets.
 	if (refusal.status >= 500) request.log.error({ route: request.routeOptions.url }, error.stack);
+	// A download that fails before its first byte has already set these two.
+	void reply.type("application/json").removeHeader("content-disposition");
 	void reply.status(refusal.status).send(refusal.toReply());
 };

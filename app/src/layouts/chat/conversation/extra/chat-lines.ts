@@ -39,7 +39,8 @@ export const toChatLines = (
 	const days = messages.map(({ sentAt }) => format.day(sentAt));
 
 	const sent = messages.map((message, index): ChatLine => {
-		const { clientId, body, senderUserId, senderName } = message;
+		const { clientId, body, senderUserId } = message;
+		const senderName = senderUserId ? message.senderName : `Customer · ${message.senderName}`;
 		const dayAbove = days[index] === days[index - 1] ? undefined : days[index];
 		const line = { clientId, body, dayAbove, time: format.time(message.sentAt) };
 		if (senderUserId === myId)
