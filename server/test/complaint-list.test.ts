@@ -104,3 +104,19 @@ test("a customer's earlier complaints go by the phone's digits, within the calle
 	expect((await sam.get(`/complaints/${latest.id}`)).earlierComplaints).toBe(1);
 	expect(await admin.all("/complaints?customerPhone=15550100")).toHaveLength(3);
 });
+
+test.each(["newest", "oldest"])(
+	"a long search, %s first, misses nothing in a table too large to look through",
+	async (order) => {
+		const { admin, db, north } = await staffedCompany();
+		await sql`
+		insert into complaints (branch_id, customer_name, customer_phone, address, category, description, created_at, updated_at)
+		select ${north.id}, case when n % 50 = 0 then 'Frequent Caller' else 'Someone Else' end, '5550100', 'Here', 'other', 'It', at, at
+		from generate_series(1, 5000) n, to_timestamp(n / 120) at
+	`.execute(db);
+		const found = await admin.all(`/complaints?q=frequent&order=${order}`);
+
+		expect(found).toHaveLength(100);
+		expect(found).toEqual(await admin.all(`/complaints?q=freq&order=${order}`));
+	},
+);

@@ -7,11 +7,11 @@ import {
 } from "@branchwell/contract";
 
 import type { Context } from "../platform/context";
-import { instantKey, type Ordering, seek, toPage } from "../platform/paging";
+import { instantKey, type Ordering, toPage } from "../platform/paging";
 import { requestedPeriod, within } from "../platform/periods";
 import { hasStatus, isOverdueAt } from "./complaint-conditions";
 import { type ComplaintSelection, selectComplaints } from "./complaint-queries";
-import { matchesCustomer, searchedSerial } from "./complaint-search";
+import { fetchMatches, matchesCustomer, searchedSerial } from "./complaint-search";
 
 const BEFORE_ALL = { oldest: "0001-01-01T00:00:00.000Z", newest: "9999-01-01T00:00:00.000Z" };
 
@@ -50,7 +50,7 @@ export const listComplaints = async (context: Context, query: ComplaintQuery): P
 	};
 	const [numbered, rows, total]: [Complaint[], Complaint[], number | undefined] = await Promise.all([
 		serial ? filtered.where("serial", "=", serial).execute() : [],
-		seek(matches, ordering, query).execute(),
+		fetchMatches(context, matches, ordering, query),
 		query.overdue || query.status?.every(isOpen) ? count(matches) : undefined,
 	]);
 

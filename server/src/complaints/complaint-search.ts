@@ -1,5 +1,12 @@
-import { phoneDigits, tidyPhone } from "@branchwell/contract";
+import { type Complaint, type ComplaintQuery, phoneDigits, tidyPhone } from "@branchwell/contract";
 import { type RawBuilder, sql, type SqlBool } from "kysely";
+
+import type { Context } from "../platform/context";
+import { type Ordering, seek } from "../platform/paging";
+import type { ComplaintSelection } from "./complaint-queries";
+
+const LONG_TERM = 5;
+const NEARBY_COMPLAINTS = 3000;
 
 const COMPLAINT_NUMBER = /^(?<prefix>c\s*-?\s*|#)?0*(?<serial>\d{1,9})$/i;
 const TRIGRAM = /[\p{L}\p{N}]{3}/u;
@@ -31,4 +38,30 @@ export const matchesCustomer = (term: string): RawBuilder<SqlBool> => {
 	if (COMPLAINT_NUMBER.exec(term)?.groups?.prefix) return sql`false`;
 	const words = /^\+? ?\d[\d ]*$/.test(tidyPhone(term)) ? [phoneDigits(term)] : term.split(/\s+/);
 	return sql<SqlBool>`(${sql.join(words.map(matchesWord), sql` and `)})`;
+};
+
+/**
+ * A long term may match one customer or thousands, and the planner walks the whole table if it guesses wrong.
+ * So a common one fills its page from the complaints nearby, and any other is found by index, then sorted.
+ */
+export const fetchMatches = async (
+	{ db }: Context,
+	matches: ComplaintSelection<Complaint>,
+	ordering: Ordering<Complaint>,
+	page: ComplaintQuery,
+): Promise<Complaint[]> => {
+	const { direction } = ordering;
+	const inOrder = seek(matches, ordering, page);
+	if ((page.q?.length ?? 0) < LONG_TERM) return inOrder.execute();
+
+	const horizon = seek(db.selectFrom("complaints").select("createdAt"), ordering, page)
+		.offset(NEARBY_COMPLAINTS)
+		.limit(1);
+	const nearby = await inOrder.where("createdAt", direction === "asc" ? "<" : ">", horizon).execute();
+	if (nearby.length > page.limit) return nearby;
+	return inOrder
+		.clearOrderBy()
+		.orderBy(sql`created_at + interval '0'`, direction)
+		.orderBy("id", direction)
+		.execute();
 };

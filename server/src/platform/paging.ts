@@ -33,7 +33,7 @@ export const decodeCursor = <Position>(cursor: string, schema: z.ZodType<Positio
 /** The rows after the cursor, with one more than the limit to tell whether another page follows. */
 export const seek = <Db, Table extends keyof Db, Row>(
 	query: SelectQueryBuilder<Db, Table, Row>,
-	{ column, idColumn, direction, key, folded }: Ordering<NoInfer<Row>>,
+	{ column, idColumn, direction, key, folded }: Omit<Ordering<Row>, "keyOf">,
 	{ limit, cursor }: PageQuery,
 ): SelectQueryBuilder<Db, Table, Row> => {
 	const sortValue = folded ? sql`fold(${sql.ref(column)})` : sql.ref(column);

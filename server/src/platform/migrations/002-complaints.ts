@@ -40,6 +40,9 @@ create table complaints (
 	constraint only_cash_is_settled check (not cash_settled or collected_by_user_id is not null)
 );
 
+-- A larger sample lets the planner tell a common search term from a rare one.
+alter table complaints alter search_text set statistics 1000;
+
 create function refuse_reopening() returns trigger language plpgsql as $$
 begin
 	raise check_violation using message = 'A completed or cancelled complaint keeps its status';
