@@ -3,6 +3,9 @@ const { getDefaultConfig } = require("expo/metro-config");
 const config = getDefaultConfig(__dirname);
 const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? "";
 
+// On two cores, Metro would leave one idle.
+config.maxWorkers = Math.max(config.maxWorkers, 2);
+
 // The address is written into the bundle, so one built for another server must not be reused.
 config.cacheVersion = apiUrl;
 
