@@ -38,6 +38,7 @@ test("search finds names, numbers and phones as people type them", async () => {
 	expect(await found("123")).toEqual(["José Álvarez", "100% Cool"]);
 	for (const q of ["%", "100%"]) expect(await found(q), q).toEqual(["100% Cool"]);
 	for (const q of ["'", "o'", "O’Brien"]) expect(await found(q), q).toEqual(["Pat O'Brien"]);
+	expect(await found("C-00")).toHaveLength(6);
 	expect(await found("_")).toEqual(["snake_case Ltd"]);
 	expect(await found("soren")).toEqual(["Søren Major"]);
 	expect(await found("小明")).toEqual(["王小明"]);

@@ -9,8 +9,9 @@ const LONG_TERM = 5;
 const NEARBY_COMPLAINTS = 3000;
 
 const COMPLAINT_NUMBER = /^(?<prefix>c\s*-?\s*|#)?0*(?<serial>\d{1,9})$/i;
+const START_OF_ANY_NUMBER = /^c-0*$/i;
 const TRIGRAM = /[\p{L}\p{N}]{3}/u;
-const SYMBOL = /[!-/:-@[-`{-~]/;
+const STARTS_WITH_SYMBOL = /^[!-/:-@[-`{-~]/;
 // These scripts write names without spaces, and two characters are a whole name.
 const UNSPACED = /[\p{Script=Han}\p{Script=Hangul}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Thai}]/u;
 
@@ -28,13 +29,14 @@ const contains = (text: string): RawBuilder<SqlBool> =>
 const matchesWord = (word: string): RawBuilder<SqlBool> => {
 	if (TRIGRAM.test(word)) return contains(word);
 	// The first condition picks a small index of the only names that can match.
-	if (SYMBOL.test(word) || UNSPACED.test(word))
+	if (STARTS_WITH_SYMBOL.test(word) || UNSPACED.test(word))
 		return sql<SqlBool>`search_text ~ '[^a-z0-9 ]' and ${contains(word)}`;
 	return contains(` ${word}`);
 };
 
 /** Matches the customer's phone however it is spaced, or every word of the name in any order. */
 export const matchesCustomer = (term: string): RawBuilder<SqlBool> => {
+	if (START_OF_ANY_NUMBER.test(term)) return sql`true`;
 	if (COMPLAINT_NUMBER.exec(term)?.groups?.prefix) return sql`false`;
 	const words = /^\+? ?\d[\d ]*$/.test(tidyPhone(term)) ? [phoneDigits(term)] : term.split(/\s+/);
 	return sql<SqlBool>`(${sql.join(words.map(matchesWord), sql` and `)})`;

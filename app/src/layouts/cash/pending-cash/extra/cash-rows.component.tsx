@@ -12,7 +12,7 @@ import { Checkbox } from "../../../../components/toggles.component";
 import { Touchable } from "../../../../components/touchable.component";
 import { useFormat, useUser } from "../../../../store/session/session.hooks";
 
-/** A holder's card is cut into rows, so that one with a thousand entries is as light as any. */
+/** A holder's card is cut into rows, so that only the entries in view are mounted. */
 type CashRow = { id: string; holder: CashHolder; entry?: CashEntry };
 
 export const toCashRows = (holders: CashHolder[]): CashRow[] =>
