@@ -35,8 +35,8 @@ test("a message whose ack is lost fails, and a retry stores it once, at the serv
 	company,
 	phoneFor,
 }) => {
-	company.clock.set("2027-03-10T09:03:00-05:00");
-	const prepare = (page) => page.clock.install({ time: "2027-03-10T09:00:00-05:00" });
+	company.clock.set("2127-03-10T09:03:00-05:00");
+	const prepare = (page) => page.clock.install({ time: "2127-03-10T09:00:00-05:00" });
 	const phone = await phoneFor(company.sam, { ...NO_SIGNAL, ...(await northChat(company)), prepare });
 	const heard = [];
 	phone.signal.drops = ({ event }) => heard.push(event) && event.startsWith("message.");

@@ -41,7 +41,7 @@ export const CustomerCard = ({ complaint, onOpenThread, onOpenHistory }: Custome
 						/>
 					)}
 				</Row>
-				<Row spread wrap>
+				<Row spread wrap style={styles.contact}>
 					<Stack style={styles.name}>
 						<Text kind="title">{customerName}</Text>
 						<Text selectable>{customerPhone}</Text>
@@ -83,6 +83,7 @@ export const CustomerCard = ({ complaint, onOpenThread, onOpenHistory }: Custome
 };
 
 const styles = StyleSheet.create({
+	contact: { rowGap: 8 },
 	name: { maxWidth: "100%" },
 	head: { paddingVertical: 12 },
 	copy: { marginRight: -11 },

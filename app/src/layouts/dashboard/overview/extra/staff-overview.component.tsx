@@ -84,7 +84,7 @@ export const StaffOverview = ({ figures, open }: DashboardPart): ReactElement =>
 	];
 	return (
 		<>
-			<Tiles widest={Math.max(...tiles.map(({ value }) => value.length)) * 8}>
+			<Tiles widest={Math.max(...tiles.map(({ value }) => value.length)) * 8.5}>
 				{tiles.map(({ label, value, onPress }) => (
 					<Tile key={label} onPress={onPress}>
 						<Text kind="heading">{value}</Text>

@@ -11,7 +11,11 @@ interface TileProps {
 	children: ReactNode;
 }
 
-export const Tile = (card: TileProps): ReactElement => <Card gap={0} style={styles.tile} {...card} />;
+export const Tile = ({ onPress, children }: TileProps): ReactElement => (
+	<Card style={styles.tile} onPress={onPress}>
+		<View style={styles.toEdge}>{children}</View>
+	</Card>
+);
 
 /** Tiles share a row equally, and take a row each when the widest text, in points, would not fit. */
 export const Tiles = ({ widest, children }: { widest: number; children: ReactNode }): ReactElement => {
@@ -31,5 +35,6 @@ const styles = StyleSheet.create({
 	tiles: { gap: GAP },
 	abreast: { flexDirection: "row" },
 	share: { flex: 1 },
-	tile: { flexGrow: 1, paddingLeft: TILE_PADDING, paddingRight: 0, paddingVertical: 10 },
+	tile: { flexGrow: 1, paddingHorizontal: TILE_PADDING, paddingVertical: 10 },
+	toEdge: { marginRight: -TILE_PADDING },
 });
