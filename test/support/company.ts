@@ -6,8 +6,7 @@ import { migrate } from "../../server/src/platform/migrations";
 import { assertNoSecrets } from "./log";
 import { FIRST_ADMIN, recordsOf } from "./records";
 
-export const HOUR = 3_600_000;
-export const DAY = 24 * HOUR;
+export { DAY, HOUR } from "../../dev/sample/stage";
 
 /** Runs with real time until it is set, and stands still from then on. */
 const testClock = () => {

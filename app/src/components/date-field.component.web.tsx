@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 
 import type { DateFieldProps } from "./date-field.model";
 import { FieldFrame } from "./field.component";
-import { useColours } from "./look";
+import { FONTS, useColours } from "./look";
 
 export const DateField = ({ label, value, onChange }: DateFieldProps): ReactElement => {
 	const colourOf = useColours();
@@ -31,7 +31,7 @@ export const DateField = ({ label, value, onChange }: DateFieldProps): ReactElem
 					background: "none",
 					color: colourOf("text"),
 					colorScheme: "light dark",
-					font: "16px OpenSans_400Regular",
+					font: `16px ${FONTS.regular}`,
 				}}
 			/>
 		</FieldFrame>

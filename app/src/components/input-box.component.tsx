@@ -11,7 +11,7 @@ import {
 } from "react";
 import { Platform, type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from "react-native";
 
-import { GUTTER, TOUCH_TARGET, useColours } from "./look";
+import { FONTS, GUTTER, TOUCH_TARGET, useColours } from "./look";
 import { SheetContext } from "./sheet.context";
 
 const IN_BROWSER = Platform.OS === "web";
@@ -98,7 +98,7 @@ const themedStyles = StyleService.create({
 		alignSelf: "stretch",
 		paddingHorizontal: 0,
 		paddingVertical: 10,
-		fontFamily: "OpenSans_400Regular",
+		fontFamily: FONTS.regular,
 		fontSize: 16,
 		color: "colour-text",
 	},

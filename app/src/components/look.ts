@@ -17,6 +17,13 @@ export type Colour =
 	| "text"
 	| "hint";
 
+/** On a phone, each weight is a family of its own. */
+export const FONTS = {
+	regular: "OpenSans_400Regular",
+	semiBold: "OpenSans_600SemiBold",
+	bold: "OpenSans_700Bold",
+} as const;
+
 export const GUTTER = 16;
 export const GAP = 10;
 export const CARD_RADIUS = 12;

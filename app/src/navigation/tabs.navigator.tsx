@@ -4,7 +4,7 @@ import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon } from "../components/icon.component";
-import { COLUMN, useColours } from "../components/look";
+import { COLUMN, FONTS, useColours } from "../components/look";
 import { MoreScene } from "../scenes/account/more.component";
 import { BranchesScene } from "../scenes/branches/branches.component";
 import { ChatsScene } from "../scenes/chat/chats.component";
@@ -50,13 +50,13 @@ export const TabsNavigator = (): ReactElement => {
 					paddingHorizontal: Math.max(2, (width - COLUMN.maxWidth) / 2),
 				},
 				tabBarLabelStyle: {
-					fontFamily: "OpenSans_600SemiBold",
+					fontFamily: FONTS.semiBold,
 					fontWeight: "normal",
 					fontSize: width < 360 ? 10 : 11,
 					marginHorizontal: -5,
 					maxWidth: 80,
 				},
-				tabBarBadgeStyle: { fontFamily: "OpenSans_600SemiBold", fontSize: 11, color: colourOf("on-primary") },
+				tabBarBadgeStyle: { fontFamily: FONTS.semiBold, fontSize: 11, color: colourOf("on-primary") },
 			}}
 		>
 			<Tabs.Screen name="Dashboard" component={DashboardScene} options={withIcon("grid")} />

@@ -4,6 +4,7 @@ import { CATEGORY_LABELS, PAYMENT_METHOD_LABELS } from "@branchwell/contract";
 import { stringify } from "csv-stringify";
 import { sql } from "kysely";
 
+import { COLLECTOR_NAME } from "../complaints/complaint-queries";
 import type { Context } from "../platform/context";
 import { branchName, userName } from "../platform/expressions";
 import { everyRow, instantKey, type Ordering } from "../platform/paging";
@@ -57,7 +58,7 @@ async function* exportRows(
 			userName("complaints.assigneeUserId").as("assignee"),
 			"paymentMethod",
 			"chargedAmount",
-			userName<string | null>("complaints.collectedByUserId").as("collector"),
+			COLLECTOR_NAME,
 			sql<string | null>`(select number from settlements where id = settlement_id)`.as("receipt"),
 		])
 		.where(completedWithin(period))
@@ -75,7 +76,7 @@ async function* exportRows(
 			"Payment method": row.paymentMethod && PAYMENT_METHOD_LABELS[row.paymentMethod],
 			Amount: row.chargedAmount,
 			Currency: currency,
-			"Cash taken by": row.collector,
+			"Cash taken by": row.collectedByName,
 			"Cash receipt": row.receipt,
 		};
 	}

@@ -7,6 +7,8 @@ import type {
 	ThreadQuery,
 	UnreadThreads,
 } from "@branchwell/contract";
+import { createSelector } from "@reduxjs/toolkit";
+import { useMemo } from "react";
 import { shallowEqual } from "react-redux";
 
 import { type State, useAppSelector } from "../store";
@@ -29,7 +31,7 @@ const onQueryStarted = showReply((value: Thread) =>
 	reads.util.upsertQueryEntries([{ endpointName: "thread", arg: value.id, value }]),
 );
 
-const latestListedCopy = (state: State, id: string): Copy<Thread> | undefined =>
+const latestListedCopy = (state: Pick<State, "server">, id: string): Copy<Thread> | undefined =>
 	reads.util
 		.selectCachedArgsForQuery(state, "threads")
 		.map((filters) => reads.endpoints.threads.select(filters)(state))
@@ -70,12 +72,14 @@ export const useThreads = (filters: Filters<ThreadQuery>): RemoteList<Page<Threa
 export const useBranchThreads = (): Remote<Thread[]> =>
 	useRemote(reads.useBranchThreadsQuery(), ["branches"]);
 
-export const useThread = (id: string): Remote<Thread> =>
-	useRemote(
-		reads.useThreadQuery(id),
-		["threads"],
-		useAppSelector((state) => latestListedCopy(state, id), shallowEqual),
+export const useThread = (id: string): Remote<Thread> => {
+	// Searched only when the cache changes, not on each keystroke of the draft.
+	const selectCopy = useMemo(
+		() => createSelector([(state: State) => state.server], (server) => latestListedCopy({ server }, id)),
+		[id],
 	);
+	return useRemote(reads.useThreadQuery(id), ["threads"], useAppSelector(selectCopy, shallowEqual));
+};
 
 export const useUnreadThreads = (): UnreadThreads | undefined =>
 	useRemote(reads.useUnreadThreadsQuery(), ["threads"]).data;

@@ -1,5 +1,5 @@
 import type { Message, Thread } from "@branchwell/contract";
-import { useEffect, useState } from "react";
+import { useCallback, useEffect } from "react";
 import { shallowEqual } from "react-redux";
 
 import type { Problem } from "../../services/problem.model";
@@ -14,16 +14,15 @@ const NO_MESSAGES: Message[] = [];
 
 interface Conversation {
 	messages: Message[];
-	isLoading: boolean;
 	problem: Problem | undefined;
-	reload: () => void;
+	reload: () => Promise<unknown>;
 	loadEarlier: () => void;
 }
 
-/** Unsent messages in the order that they were written: one thread's, or all. */
-export const useUnsent = (threadId?: string): Unsent[] =>
+/** A thread's unsent messages, in the order that they were written. */
+export const useUnsent = (threadId: string): Unsent[] =>
 	useAppSelector(
-		({ outbox }) => inWritingOrder(outbox).filter((unsent) => !threadId || unsent.threadId === threadId),
+		({ outbox }) => inWritingOrder(outbox).filter((unsent) => unsent.threadId === threadId),
 		shallowEqual,
 	);
 
@@ -34,11 +33,11 @@ export const useConversation = ({ id, lastReadSeq }: Thread): Conversation => {
 	const socketOpen = useAppSelector((state) => state.connection.socketOpen);
 	const messages = useAppSelector((state) => state.messages[id]?.items ?? NO_MESSAGES);
 	const { run, busy, problem } = useTask();
-	const [reloads, setReloads] = useState(0);
+	const reload = useCallback(() => run(() => dispatch(catchUp(id))), [dispatch, run, id]);
 
 	useEffect(() => {
-		if (onScreen) void run(() => dispatch(catchUp(id)));
-	}, [dispatch, run, id, onScreen, socketOpen, reloads]);
+		if (onScreen) void reload();
+	}, [reload, onScreen, socketOpen]);
 
 	const isWhole = latestRun(messages).length === messages.length;
 	const shownSeq = isWhole ? (messages.at(-1)?.seq ?? 0) : 0;
@@ -49,9 +48,8 @@ export const useConversation = ({ id, lastReadSeq }: Thread): Conversation => {
 
 	return {
 		messages,
-		isLoading: busy,
 		problem,
-		reload: () => setReloads(reloads + 1),
+		reload,
 		loadEarlier: (): void => {
 			if (!busy && (messages[0]?.seq ?? 1) > 1) void run(() => dispatch(fetchEarlier(id)));
 		},

@@ -43,13 +43,13 @@ const fitting = <Value>(entries: [string, Value][], characters: number): Record<
 	);
 };
 
-// Whatever has data is saved as fulfilled, or RTK Query would drop it; and as stale, to be fetched again.
+// Whatever has data is saved as fulfilled, or RTK Query would drop it.
 const asSaved = (query: Query): Query => {
 	const { pages, pageParams } = query.data as Partial<InfiniteData<unknown, unknown>>;
 	const data = pages
 		? { pages: pages.slice(0, KEPT_PAGES), pageParams: pageParams?.slice(0, KEPT_PAGES) }
 		: query.data;
-	return { ...query, data, status: QueryStatus.fulfilled, error: undefined, startedTimeStamp: 0 } as Query;
+	return { ...query, data, status: QueryStatus.fulfilled, error: undefined } as Query;
 };
 
 // The dashboard holds a technician's jobs, so it is the last thing to give way.

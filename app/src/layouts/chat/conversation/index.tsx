@@ -84,7 +84,7 @@ export const ConversationView = ({ thread, onOpenComplaint }: ConversationViewPr
 		divider.clear();
 		list.current?.scrollToOffset({ offset: 0 });
 	};
-	const source = { data: messages, problem, refresh: async (): Promise<void> => reload() };
+	const source = { data: messages, problem, refresh: reload };
 
 	return (
 		<Stack grow onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>

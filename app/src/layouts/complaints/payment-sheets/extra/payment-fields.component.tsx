@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native";
 import { LinkButton } from "../../../../components/button.component";
 import { choicesFrom } from "../../../../components/choice.model";
 import { ChoiceField, TextField } from "../../../../components/form-fields.component";
+import { FONTS } from "../../../../components/look";
 import { SelectField } from "../../../../components/picker-sheet.component";
 import { Row } from "../../../../components/stack.component";
 import { Text } from "../../../../components/text.component";
@@ -88,6 +89,6 @@ export const PaymentFields = ({ complaint, control }: PaymentFieldsProps): React
 );
 
 const styles = StyleSheet.create({
-	amount: { fontSize: 19, fontFamily: "OpenSans_700Bold" },
+	amount: { fontSize: 19, fontFamily: FONTS.bold },
 	holder: { marginTop: -4, paddingHorizontal: 4 },
 });
